@@ -1,0 +1,17 @@
+export const limits = {
+	nameLength: 80,
+	addressLength: 200,
+	notesLength: 2000,
+	labelTextLength: 500,
+	minImageWidth: 2000,
+	maxImageWidth: 16384,
+	maxImageHeight: 8192,
+	maxImageBytes: 100_000_000,
+	scenesPerTour: 500,
+	floorsPerTour: 50,
+	hotspotsPerScene: 100,
+	blursPerScene: 100,
+	labelsPerScene: 100,
+	freeTours: 1,
+	graceDays: 7,
+};
