@@ -1,0 +1,1 @@
+export { default as builder } from './builder.json';
