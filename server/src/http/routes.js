@@ -1,0 +1,70 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import {
+	accountRoutes,
+	sessionRoutes,
+	standInRoutes,
+} from '../accounts/routes.js';
+import { authenticate } from '../accounts/sessions.js';
+import { imageRoutes } from '../images/routes.js';
+import { accountPages } from '../pages/routes.js';
+import { purchaseRoutes } from '../purchases/routes.js';
+import { recordRoutes } from '../records/routes.js';
+import { notFound, prepareErrorReply } from './errors.js';
+
+const browserApp = fileURLToPath(new URL('../../../app/dist', import.meta.url));
+
+/** Everything registered here answers only to a signed-in user. */
+async function signedInRoutes(app, { services }) {
+	app.decorateRequest('user');
+	app.addHook('onRequest', async request => {
+		request.user = await authenticate(services, request.headers.authorization);
+	});
+	for (const routes of [
+		accountRoutes,
+		purchaseRoutes,
+		recordRoutes,
+		imageRoutes,
+	]) {
+		app.register(routes, { services });
+	}
+}
+
+async function privateRoutes(app, { services }) {
+	app.addHook('onRequest', async (request, reply) => {
+		reply.headers({
+			'cache-control': 'no-store',
+			'x-content-type-options': 'nosniff',
+		});
+	});
+	app.get('/healthz', { logLevel: 'warn' }, async () => {
+		await services.db.selectFrom('users').select('id').limit(1).execute();
+		return { ok: true };
+	});
+	app.register(accountPages, { services });
+	app.register(sessionRoutes, { services });
+	app.register(signedInRoutes, { services });
+	if (services.settings.isStandIn) app.register(standInRoutes, { services });
+}
+
+export function addRoutes(app, services) {
+	// Clients often name JSON as the type of a call that has no body.
+	const parseJson = app.getDefaultJsonParser('error', 'error');
+	app.addContentTypeParser(
+		'application/json',
+		{ parseAs: 'string' },
+		(request, text, done) => (text ? parseJson(request, text, done) : done()),
+	);
+	app.setErrorHandler(async (error, request, reply) =>
+		prepareErrorReply(error, reply.type('application/json')),
+	);
+	app.setNotFoundHandler(async () => {
+		throw notFound('address');
+	});
+
+	app.register(privateRoutes, { services });
+	if (services.settings.isLocal && existsSync(browserApp)) {
+		app.register(fastifyStatic, { root: browserApp });
+	}
+}

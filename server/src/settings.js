@@ -1,0 +1,107 @@
+import path from 'node:path';
+import { RuleError } from '@tours/core/RuleError';
+import { z } from 'zod';
+
+const isLoopback = url =>
+	['127.0.0.1', 'localhost', '[::1]'].includes(url.hostname);
+
+const wholeNumber = (min, max) => {
+	const error = `must be a whole number from ${min} to ${max}`;
+	return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
+};
+
+const address = (protocol, example) =>
+	z.url({ protocol, abort: true, error: `must be an address like ${example}` });
+
+const variables = z.object({
+	PORT: wholeNumber(0, 65535).default(8080),
+	HOST: z.string().default('127.0.0.1'),
+	DATA_DIR: z.string().default('data'),
+	PUBLIC_URL: address(/^https?$/, 'https://tours.example.com')
+		.transform(value => new URL(value))
+		.refine(url => url.href === `${url.origin}/`, 'must have no path')
+		.refine(
+			url => url.protocol === 'https:' || isLoopback(url),
+			'must use https, since passwords and tokens travel over it',
+		)
+		.optional(),
+	TRUSTED_PROXIES: z.string().default('loopback'),
+	DATABASE_URL: address(
+		/^postgres(ql)?$/,
+		'postgres://user:password@host/tours',
+	).optional(),
+	S3_URL: address(/^https?$/, 'http://store.internal:8333/tours').optional(),
+	S3_REGION: z.string().default('us-east-1'),
+	S3_ACCESS_KEY_ID: z.string().optional(),
+	S3_SECRET_ACCESS_KEY: z.string().optional(),
+	SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
+	MAIL_FROM: z.string().optional(),
+	ACCOUNT_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_000),
+	MIN_FREE_DISK_MB: wholeNumber(0, 100_000_000).default(500),
+	LOG_LEVEL: z
+		.enum(['debug', 'info', 'warn', 'error', 'silent'], {
+			error: 'must be debug, info, warn, error or silent',
+		})
+		.optional(),
+});
+
+const companions = {
+	DATABASE_URL: ['S3_URL'],
+	S3_URL: ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+	SMTP_URL: ['MAIL_FROM'],
+};
+
+function problemsOf(mode, given, issues = []) {
+	const problems = issues.map(
+		({ path: [name], message }) => `${name} ${message}.`,
+	);
+	for (const [name, needed] of Object.entries(companions)) {
+		const missing = needed.filter(other => given[name] && !given[other]);
+		problems.push(...missing.map(other => `${name} needs ${other} too.`));
+	}
+	if (mode === 'serve' && !given.PUBLIC_URL) {
+		problems.push(
+			'PUBLIC_URL is required: the address that visitors use, like https://tours.example.com.',
+		);
+	}
+	return problems;
+}
+
+/**
+ * Reads the environment for `start`, `serve`, `stand-in` or `operate`.
+ * The mode alone decides what is a stand-in: no variable can switch one on.
+ */
+export function readSettings(mode, environment) {
+	const given = Object.fromEntries(
+		Object.entries(environment).filter(([, value]) => value !== ''),
+	);
+	const { data: env, error } = variables.safeParse(given);
+	const problems = problemsOf(mode, given, error?.issues);
+	if (problems.length > 0) {
+		throw new RuleError('invalid_settings', problems.join('\n'));
+	}
+
+	const isStandIn = mode === 'stand-in';
+	const isLocal = isStandIn || mode === 'start';
+	return {
+		isStandIn,
+		isLocal,
+		host: isLocal ? '127.0.0.1' : env.HOST,
+		port: env.PORT,
+		publicUrl: env.PUBLIC_URL?.origin,
+		trustedProxies: env.TRUSTED_PROXIES,
+		dataDir: path.resolve(env.DATA_DIR),
+		databaseUrl: isStandIn ? undefined : env.DATABASE_URL,
+		s3: !isStandIn &&
+			env.S3_URL && {
+				url: env.S3_URL.replace(/\/$/, ''),
+				region: env.S3_REGION,
+				accessKeyId: env.S3_ACCESS_KEY_ID,
+				secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+			},
+		mail: env.SMTP_URL && { url: env.SMTP_URL, from: env.MAIL_FROM },
+		quotaBytes: env.ACCOUNT_QUOTA_MB * 1e6,
+		minFreeBytes: env.MIN_FREE_DISK_MB * 1e6,
+		logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
+	};
+}
