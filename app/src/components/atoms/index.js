@@ -1,0 +1,2 @@
+export { CameraView } from './CameraView/CameraView';
+export { VideoPlayer } from './VideoPlayer/VideoPlayer';
