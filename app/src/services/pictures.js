@@ -1,0 +1,58 @@
+import * as disk from '@dr.pogodin/react-native-fs';
+import { fitInside, unreadablePicture } from '@tours/imaging/pictureSize';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { v4 as uuid } from 'uuid';
+import { takeIn, uriOf } from './files';
+
+/**
+ * The manipulator would decode every pixel first, 286 MB for 72 megapixels.
+ * expo-image decodes straight to the size asked for, and upright.
+ */
+async function decodeReduced(path, box) {
+	// Its caches go by address, and a path may hold another picture by now.
+	const uri = `${uriOf(path)}#${uuid()}`;
+	try {
+		return await Image.loadAsync({ uri }, box);
+	} catch {
+		throw unreadablePicture();
+	} finally {
+		// It also keeps a copy of whatever it loads, with no way to opt out.
+		await Image.clearDiskCache();
+	}
+}
+
+export async function writeResized({
+	from,
+	to,
+	maxWidth,
+	maxHeight,
+	quality = 0.85,
+}) {
+	const box = { maxWidth: maxWidth ?? 65535, maxHeight: maxHeight ?? 65535 };
+	const held = [];
+	const hold = native => {
+		held.push(native);
+		return native;
+	};
+	try {
+		const decoded = hold(await decodeReduced(from, box));
+		const context = hold(ImageManipulator.manipulate(decoded));
+		let picture = hold(await context.renderAsync());
+		// iOS fits the box before it turns the picture, so one side can be over.
+		const size = fitInside(picture, box);
+		if (size.width < picture.width || size.height < picture.height) {
+			picture = hold(await context.resize(size).renderAsync());
+		}
+		const { uri, width, height } = await picture.saveAsync({
+			format: SaveFormat.JPEG,
+			compress: quality,
+		});
+		await takeIn(uri, to);
+		await disk.unlink(decodeURIComponent(uri));
+		return { width, height };
+	} finally {
+		// The garbage collector would be too late for a batch of photos.
+		held.forEach(native => native.release());
+	}
+}
