@@ -32,5 +32,5 @@ export const sessionSchema = z.object({
 export const signInClient = {
 	id: 'tour-creator',
 	phoneRedirectUri: 'com.example.tourcreator:/auth/callback',
-	browserRedirectPath: '/signed-in.html',
+	browserRedirectPath: '/',
 };

@@ -1,5 +1,17 @@
+export { Badge } from './Badge/Badge';
+export { Button } from './Button/Button';
 export { CameraView } from './CameraView/CameraView';
 export { ImagingHost } from './ImagingHost/ImagingHost';
 export { Pager } from './Pager/Pager';
+export { Chip } from './Chip/Chip';
+export { Field } from './Field/Field';
+export { Icon } from './Icon/Icon';
+export { IconButton } from './IconButton/IconButton';
+export { ProgressBar } from './ProgressBar/ProgressBar';
+export { Slider } from './Slider/Slider';
+export { Spinner } from './Spinner/Spinner';
+export { Switch } from './Switch/Switch';
+export { Text } from './Text/Text';
+export { Touchable } from './Touchable/Touchable';
 export { VideoPlayer } from './VideoPlayer/VideoPlayer';
 export { WebFrame } from './WebFrame/WebFrame';

@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const buildPages = require('../scripts/buildPages.cjs');
+
+buildPages();
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

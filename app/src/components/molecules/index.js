@@ -1,0 +1,12 @@
+export { ActionBar } from './ActionBar/ActionBar';
+export { CoverCard } from './CoverCard/CoverCard';
+export { Dialog } from './Dialog/Dialog';
+export { EmptyState } from './EmptyState/EmptyState';
+export { FormField } from './FormField/FormField';
+export { Notice } from './Notice/Notice';
+export { OfflineBanner } from './OfflineBanner/OfflineBanner';
+export { Row } from './Row/Row';
+export { Sheet } from './Sheet/Sheet';
+export { SyncBadge } from './SyncBadge/SyncBadge';
+export { SyncNotice } from './SyncNotice/SyncNotice';
+export { Tabs } from './Tabs/Tabs';

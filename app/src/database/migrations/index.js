@@ -1,0 +1,1 @@
+export { default as v001 } from './001-records';

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { colors, outline, space } from '@/theme';
+
+export const styles = StyleSheet.create({
+	offers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+	offer: { ...outline, flexGrow: 1, gap: space.xs, padding: space.l },
+	selected: { backgroundColor: colors.ink },
+});

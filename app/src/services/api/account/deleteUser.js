@@ -1,0 +1,1 @@
+export const deleteUser = session => session.send('me', { method: 'delete' });

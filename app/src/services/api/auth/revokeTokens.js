@@ -1,0 +1,2 @@
+export const revokeTokens = (client, refreshToken) =>
+	client.send('auth/sign-out', { method: 'post', json: { refreshToken } });

@@ -1,0 +1,53 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { Database } from '@/database/Database';
+import { Records } from '@/database/Records';
+import * as files from '@/services/files';
+
+// A user id may be any text; a file name may not.
+const fileNameFor = userId => bytesToHex(sha256(userId)).slice(0, 24);
+
+/** Everything that one account keeps on this device. */
+export class Workspace {
+	#stores = new Map();
+
+	static async open(session) {
+		const name = fileNameFor(session.user.id);
+		const database = await Database.open(`${name}.db`);
+		const records = await Records.open(database);
+		const folder = `accounts/${name}`;
+		return new Workspace({ session, database, records, folder });
+	}
+
+	constructor({ session, database, records, folder }) {
+		this.userId = session.user.id;
+		this.session = session;
+		this.database = database;
+		this.records = records;
+		this.folder = folder;
+	}
+
+	/** The one store of this class, or of this class and key. */
+	store(Store, key) {
+		if (!this.#stores.has(Store)) this.#stores.set(Store, new Map());
+		const byKey = this.#stores.get(Store);
+		if (!byKey.has(key)) byKey.set(key, new Store(this, key));
+		return byKey.get(key);
+	}
+
+	async close() {
+		await this.#stopStores();
+		await this.database.close();
+	}
+
+	async erase() {
+		await this.#stopStores();
+		await this.database.erase();
+		await files.remove(this.folder);
+	}
+
+	#stopStores() {
+		const stores = [...this.#stores.values()].flatMap(all => [...all.values()]);
+		return Promise.all(stores.map(store => store.dispose?.()));
+	}
+}
