@@ -1,12 +1,12 @@
 export { Badge } from './Badge/Badge';
 export { Button } from './Button/Button';
 export { CameraView } from './CameraView/CameraView';
-export { ImagingHost } from './ImagingHost/ImagingHost';
-export { Pager } from './Pager/Pager';
 export { Chip } from './Chip/Chip';
 export { Field } from './Field/Field';
 export { Icon } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
+export { ImagingHost } from './ImagingHost/ImagingHost';
+export { Pager } from './Pager/Pager';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { Slider } from './Slider/Slider';
 export { Spinner } from './Spinner/Spinner';
