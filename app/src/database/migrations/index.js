@@ -1,1 +1,2 @@
 export { default as v001 } from './001-records';
+export { default as v003 } from './003-media';

@@ -18,15 +18,7 @@ function useIsInForeground() {
 	return state !== 'background';
 }
 
-/**
- * A live camera. `lens` comes from `useLenses`; `mode` is one of its modes.
- * `photoSize` is the `{width, height}` to aim for, upright. The ref has:
- * - `takePhoto({sound})`, which gives `{uri}` of a temporary JPEG;
- * - `record()`, which gives `{stop, finished}`; `finished` gives `{uri, name}`,
- *   also when the system ends the recording;
- * - `lockExposure()`, true if it could, and `unlockExposure()`.
- */
-export function CameraView({
+function CameraSession({
 	ref,
 	lens,
 	mode = 'photo',
@@ -40,6 +32,7 @@ export function CameraView({
 }) {
 	const camera = useRef(null);
 	const centre = useRef({ x: 0, y: 0 });
+	const [isRunning, setIsRunning] = useState(false);
 	const isInForeground = useIsInForeground();
 	// iOS would write HEIC, which listing services refuse.
 	const photos = usePhotoOutput({
@@ -90,7 +83,8 @@ export function CameraView({
 		<Camera
 			ref={camera}
 			device={lens.device}
-			zoom={lens.zoom}
+			// Android refuses a zoom until its camera runs.
+			zoom={isRunning ? lens.zoom : undefined}
 			outputs={[mode === 'video' ? videos : photos]}
 			constraints={mode === 'hdr' ? [{ photoHDR: true }] : []}
 			isActive={isActive && isInForeground}
@@ -99,9 +93,27 @@ export function CameraView({
 			onLayout={({ nativeEvent: { layout } }) => {
 				centre.current = { x: layout.width / 2, y: layout.height / 2 };
 			}}
-			onStarted={onReady}
+			onStarted={() => {
+				setIsRunning(true);
+				onReady?.();
+			}}
+			onStopped={() => setIsRunning(false)}
 			onError={onError}
 			style={style}
 		/>
 	);
+}
+
+/**
+ * A live camera. `lens` comes from `useLenses`; `mode` is one of its modes.
+ * `photoSize` is the `{width, height}` to aim for, upright.
+ * `onReady` fires again after a change of lens, mode or audio. The ref has:
+ * - `takePhoto({sound})`, which gives `{uri}` of a temporary JPEG;
+ * - `record()`, which gives `{stop, finished}`; `finished` gives `{uri, name}`,
+ *   also when the system ends the recording;
+ * - `lockExposure()`, true if it could, and `unlockExposure()`.
+ */
+export function CameraView(props) {
+	const { lens, mode, audio } = props;
+	return <CameraSession key={`${lens.id} ${mode} ${audio}`} {...props} />;
 }
