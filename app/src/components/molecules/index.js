@@ -5,6 +5,7 @@ export { EmptyState } from './EmptyState/EmptyState';
 export { FormField } from './FormField/FormField';
 export { Notice } from './Notice/Notice';
 export { OfflineBanner } from './OfflineBanner/OfflineBanner';
+export { Panorama } from './Panorama/Panorama';
 export { Row } from './Row/Row';
 export { Sheet } from './Sheet/Sheet';
 export { SyncBadge } from './SyncBadge/SyncBadge';

@@ -1,0 +1,96 @@
+import { placeOf } from '@tours/viewer/pages/address';
+import { escapeHtml, pageShell, scriptJson } from '@tours/viewer/pages/shell';
+import { CARD, PANELS, POSTER, SEED } from '@tours/viewer/sources/cutLayout';
+import { cutUrl, viewAt } from '@tours/viewer/sources/cutSource';
+import { OPENING } from '@tours/viewer/stage/camera';
+import { builtViewer } from './assets.js';
+import { contactBar } from './contact.js';
+
+/** Starts the panels that this screen's shape shows before any script runs. */
+const preloads = (base, cutId) =>
+	PANELS.map(({ name, from }) => {
+		const shape = Math.ceil((1000 * from) / OPENING.y);
+		const media = from ? ` media="(min-aspect-ratio:${shape}/1000)"` : '';
+		const href = escapeHtml(cutUrl(base, cutId, name));
+		return `<link rel="preload" as="fetch" crossorigin href="${href}"${media}>`;
+	}).join('');
+
+function linkCard(tour, base, pageUrl) {
+	const count = tour.scenes.length;
+	const summary = `360° tour of ${count} ${count === 1 ? 'room' : 'rooms'}`;
+	const properties = {
+		'og:type': 'website',
+		'og:title': tour.title,
+		'og:description': [summary, tour.address].filter(Boolean).join(' · '),
+		'og:image': new URL(cutUrl(base, tour.card, CARD.name), pageUrl).href,
+		'og:image:width': CARD.width,
+		'og:image:height': CARD.height,
+	};
+	return Object.entries(properties)
+		.map(
+			([name, value]) =>
+				`<meta property="${name}" content="${escapeHtml(value)}">`,
+		)
+		.concat('<meta name="twitter:card" content="summary_large_image">')
+		.join('');
+}
+
+/** Only the opening room, so that the first reply is as small for 200 as for 2. */
+const openingTour = (tour, scene) => ({
+	...tour,
+	isPartial: true,
+	floors: tour.floors.filter(floor => floor.id === scene.floorId),
+	scenes: [{ ...scene, hotspots: [], labels: [] }],
+});
+
+/**
+ * The page of a tour from `planPublication`, opened at the room and view that
+ * `query` names. With `agent` it is the branded page.
+ */
+export async function renderTourPage({
+	tour,
+	base,
+	pageUrl,
+	agent,
+	query = {},
+	readPicture,
+}) {
+	const { style, script, csp, controlsName } = await builtViewer();
+	const place = placeOf(query);
+	const sceneOf = id => tour.scenes.find(scene => scene.id === id);
+	const linked = sceneOf(place.sceneId);
+	const scene = linked ?? sceneOf(tour.startSceneId);
+	const { yaw = scene.initialYaw, pitch, fov } = linked ? place.view : {};
+	const cutView = !fov && viewAt(scene, { yaw, pitch });
+
+	const base64Of = async (cutId, { name }) =>
+		(await readPicture(cutId, name)).toString('base64');
+	const [seed, poster] = await Promise.all([
+		base64Of(scene.cut, SEED),
+		cutView && base64Of(cutView.cut, POSTER),
+	]);
+	const opening = {
+		base,
+		controls: `/v/${controlsName}`,
+		tour: openingTour(tour, scene),
+		view: { yaw, pitch, fov },
+		seed,
+	};
+
+	const html = pageShell({
+		title: tour.title,
+		head:
+			(cutView ? preloads(base, cutView.cut) : '') +
+			'<meta name="robots" content="noindex,nofollow">' +
+			linkCard(tour, base, pageUrl),
+		style,
+		poster: poster
+			? `<img class="poster" alt="" src="data:image/webp;base64,${poster}">`
+			: '',
+		footer: agent ? contactBar(agent) : '',
+		scripts:
+			`<script type="application/json" id="opening">${scriptJson(opening)}</script>` +
+			`<script>${script}</script>`,
+	});
+	return { html, csp };
+}

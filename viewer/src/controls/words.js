@@ -1,0 +1,28 @@
+export const words = {
+	goTo: room => `Go to ${room}`,
+	suggested: room => `Suggested: Go to ${room}`,
+	stairs: { up: 'Upstairs', down: 'Downstairs' },
+	blur: number => `Blur ${number}`,
+	stage: room =>
+		`360° view of ${room}. Drag or use the arrow keys to look around.`,
+	flatPicture: room => `Panorama of ${room}`,
+	controls: 'Tour controls',
+	rooms: 'Rooms',
+	map: 'Map',
+	floors: 'Floors',
+	close: 'Close',
+	play: 'Play the tour',
+	motion: 'Look by moving the phone',
+	noMotion: 'Motion control is not available here. Drag to look around.',
+	fullScreen: 'Full screen',
+	zoomIn: 'Zoom in',
+	zoomOut: 'Zoom out',
+	share: 'Share this view',
+	copied: 'Link copied.',
+	notCopied: 'Copy the address from the address bar to share this view.',
+	status: {
+		waiting: 'Loading…',
+		failed: 'This room has not loaded yet. Trying again…',
+		absent: 'This photo is not on this device yet.',
+	},
+};

@@ -1,0 +1,55 @@
+// The rest of the published page, fetched once the first room is on its way.
+import { addHistory } from '../controls/history.js';
+import { addSharing } from '../controls/sharing.js';
+import { addVisitControls } from '../controls/visit.js';
+import { PLAN, WHOLE } from '../sources/cutLayout.js';
+import { cutUrl } from '../sources/cutSource.js';
+
+/* global CONTROLS_STYLE -- filled in by build.js */
+const RETRY_MS = 2000;
+const { stage, base } = document.currentScript.tourPage;
+
+async function fetchTour() {
+	const response = await fetch(`${base}/tour.json`, { priority: 'low' });
+	if (!response.ok) throw new Error(`tour.json answered ${response.status}`);
+	return response.json();
+}
+
+async function loadTour() {
+	try {
+		const tour = await fetchTour();
+		if (tour.revision === stage.tour.revision && !stage.tour.isPartial) return;
+		stage.setTour(tour);
+		if (!stage.scene) stage.go();
+	} catch {
+		if (stage.tour.isPartial) setTimeout(loadTour, RETRY_MS);
+	}
+}
+
+function countRooms() {
+	const seen = new Set();
+	function count() {
+		const sceneId = stage.scene.id;
+		if (seen.has(sceneId)) return;
+		const visit = seen.size === 0;
+		navigator.sendBeacon(`${base}/seen`, JSON.stringify({ visit, sceneId }));
+		seen.add(sceneId);
+	}
+	stage.on('scene', count);
+	count();
+}
+
+const style = document.createElement('style');
+style.textContent = CONTROLS_STYLE;
+document.head.append(style);
+
+const { tell } = addVisitControls(stage, {
+	planUrlOf: plan => cutUrl(base, plan.cut, PLAN.name),
+	flatUrlOf: scene => cutUrl(base, scene.cut, WHOLE.name),
+});
+addSharing(stage, tell);
+addHistory(stage);
+countRooms();
+loadTour();
+// An update during a visit takes the old pictures away.
+stage.on('status', status => status === 'failed' && loadTour());

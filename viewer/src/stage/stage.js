@@ -1,0 +1,197 @@
+import { createCamera, limitView, openingFov } from './camera.js';
+import { createSurface } from './surface.js';
+
+const STEP_MS = 240;
+const STEP_ZOOM = 0.25;
+const MOST_PIXELS_A_POINT = 2;
+const MOST_NEIGHBOURS = 6;
+const TURNS = [45, -45, 90, -90, 135, -135, 180];
+
+export const prefersStillness = () =>
+	matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+/**
+ * Shows one scene of a tour in `element`, and draws only when something
+ * changed. `source(camera, tour, hasFailed)` lists the patches that a camera
+ * sees, best first.
+ * Events: `tour`, `leave`, `scene`, `view`, `status` and `frame`.
+ */
+export function createStage(element, source) {
+	const listeners = [];
+	let scenes, shown, leaving, motion, isScheduled, isAheadStale;
+	let ahead = [];
+	let screen = measure();
+
+	function measure() {
+		return {
+			width: element.clientWidth || 1,
+			height: element.clientHeight || 1,
+			ratio: Math.min(devicePixelRatio, MOST_PIXELS_A_POINT),
+		};
+	}
+
+	function invalidate() {
+		if (!isScheduled) requestAnimationFrame(frame);
+		isScheduled = true;
+	}
+
+	const cameraOf = (scene, view) => createCamera(scene, view, screen);
+	const patchesOf = camera =>
+		source(camera, stage.tour, surface.textures.hasFailed);
+	const needed = patches => patches.filter(patch => !patch.isSpare);
+	const arrival = (scene, view) => ({
+		yaw: view?.yaw ?? scene.initialYaw,
+		pitch: view?.pitch ?? 0,
+		fov: view?.fov ?? openingFov(screen),
+	});
+
+	/** What may be needed next: the rooms next door, then the rest of this. */
+	function lookAhead() {
+		const { scene, view, camera } = stage;
+		const offCentre = hotspot => Math.hypot(...camera.positionOf(hotspot));
+		const doors = (stage.preloadsNeighbours ? scene.hotspots : [])
+			.filter(hotspot => scenes.has(hotspot.targetSceneId))
+			.sort((a, b) => offCentre(a) - offCentre(b) || 0)
+			.slice(0, MOST_NEIGHBOURS);
+		const arrivals = doors.flatMap(({ targetSceneId, arrivalYaw: yaw }) => {
+			const target = scenes.get(targetSceneId);
+			return needed(patchesOf(cameraOf(target, arrival(target, { yaw }))));
+		});
+		const around = [1, ...TURNS].flatMap(turn =>
+			needed(patchesOf(cameraOf(scene, { ...view, yaw: view.yaw + turn }))),
+		);
+		const once = patches => [...new Map(patches.map(p => [p.key, p])).values()];
+		return [once(arrivals), once(around)];
+	}
+
+	function leavingLayer(progress) {
+		const { scene, view, isWalking } = leaving;
+		const fov = view.fov * (1 - (isWalking ? STEP_ZOOM * progress : 0));
+		const camera = cameraOf(scene, { ...view, fov });
+		return { camera, patches: leaving.patches, opacity: 1 };
+	}
+
+	function draw(textures, now) {
+		const { camera } = stage;
+		const patches = patchesOf(camera);
+		const urgent = needed(patches);
+		const missing = urgent.filter(patch => !textures.of(patch));
+		const canShow =
+			!missing.length ||
+			(patches.some(patch => patch.isWhole && textures.of(patch)) &&
+				!missing.some(patch => patch.isDecal));
+
+		// The room being left stays up until the next has something to show.
+		let progress = 0;
+		if (leaving && canShow) {
+			leaving.since ??= now;
+			progress = prefersStillness() ? 1 : (now - leaving.since) / STEP_MS;
+			if (progress >= 1) leaving = null;
+			else invalidate();
+		}
+		const layers = leaving ? [leavingLayer(progress)] : [];
+		if (canShow) {
+			layers.push({ camera, patches, opacity: leaving ? progress : 1 });
+			if (!leaving) shown = { ...camera, patches };
+		}
+		if (layers.length) surface.show(layers, screen);
+
+		const isAtRest = !leaving && !motion;
+		if (isAheadStale && isAtRest && missing.every(textures.hasFailed)) {
+			ahead = lookAhead();
+			isAheadStale = false;
+		}
+		const held = leaving?.patches.filter(textures.of) ?? [];
+		textures.want([[...urgent, ...held], ...ahead]);
+
+		if (!patches.length) return 'absent';
+		if (!canShow)
+			return missing.some(textures.hasFailed) ? 'failed' : 'waiting';
+		return leaving ? 'stepping' : missing.length ? 'soft' : 'sharp';
+	}
+
+	function frame() {
+		isScheduled = false;
+		if (!stage.scene) return;
+		const now = performance.now();
+		if (motion?.(now)) invalidate();
+		else motion = null;
+		const textures = surface?.textures;
+		const status = textures
+			? draw(textures, now)
+			: surface
+				? 'waiting'
+				: 'flat';
+		if (status !== element.dataset.status) {
+			element.dataset.status = status;
+			stage.emit('status', status);
+		}
+		stage.emit('frame');
+	}
+
+	function setView(view) {
+		stage.view = limitView(view, screen, stage.scene);
+		stage.camera = cameraOf(stage.scene, stage.view);
+		isAheadStale = true;
+		invalidate();
+	}
+
+	const surface = createSurface(element, invalidate);
+	const stage = {
+		element,
+		invalidate,
+		isFlat: !surface,
+		preloadsNeighbours: true,
+		sceneOf: id => scenes.get(id),
+		on: (name, listener) => listeners.push([name, listener]),
+		emit(name, detail) {
+			for (const [wanted, listener] of listeners) {
+				if (wanted === name) listener(detail);
+			}
+		},
+
+		/** Keeps the scene and the view, if the new tour still has that scene. */
+		setTour(tour) {
+			stage.tour = tour;
+			scenes = new Map(tour.scenes.map(scene => [scene.id, scene]));
+			stage.scene = scenes.get(stage.scene?.id);
+			if (!stage.scene) return;
+			setView(stage.view);
+			stage.emit('tour');
+		},
+
+		/** An unknown scene means the start scene. */
+		go(sceneId, view, isWalking) {
+			const scene = scenes.get(sceneId) ?? scenes.get(stage.tour.startSceneId);
+			if (!scene) return;
+			stage.emit('leave');
+			if (shown) leaving = { ...shown, isWalking };
+			motion = null;
+			ahead = [];
+			stage.scene = scene;
+			setView(arrival(scene, scenes.has(sceneId) ? view : null));
+			stage.emit('scene');
+			stage.emit('view');
+		},
+
+		look(change) {
+			if (!stage.scene) return;
+			setView({ ...stage.view, ...change });
+			stage.emit('view');
+		},
+
+		/** Runs `step(now)` each frame while it returns true; null stops it. */
+		move(step) {
+			motion = step;
+			invalidate();
+		},
+	};
+
+	new ResizeObserver(() => {
+		// A screen under another has no size, and must keep its view.
+		if (!element.clientHeight) return;
+		screen = measure();
+		stage.look(stage.camera?.isOpening ? { fov: openingFov(screen) } : {});
+	}).observe(element);
+	return stage;
+}

@@ -1,0 +1,73 @@
+import { createPainter } from './painter.js';
+import { createTextures } from './textures.js';
+
+const REBUILD_MS = 300;
+
+/**
+ * The canvas, its one WebGL context and its textures. A browser need not give
+ * a lost context back, so a new canvas takes its place.
+ */
+export function createSurface(element, onChange) {
+	let canvas, painter, textures, painted;
+
+	function build() {
+		const fresh = document.createElement('canvas');
+		painter = createPainter(fresh);
+		if (!painter) return false;
+		canvas?.remove();
+		canvas = fresh;
+		painted = null;
+		textures = createTextures(painter, onChange);
+		canvas.addEventListener('webglcontextlost', () => {
+			textures.clear();
+			painter = null;
+			rebuildSoon();
+		});
+		return true;
+	}
+
+	// The animation frame keeps a hidden page from fighting for a context.
+	const rebuildSoon = () =>
+		setTimeout(
+			() => requestAnimationFrame(() => (build() ? onChange() : rebuildSoon())),
+			REBUILD_MS,
+		);
+
+	if (!build()) return null;
+	return {
+		get textures() {
+			return painter && textures;
+		},
+
+		/** Paints `{camera, patches, opacity}` layers, unless nothing changed. */
+		show(layers, { width, height, ratio }) {
+			const size = [width, height].map(side => Math.round(side * ratio));
+			const resident = layers.map(({ patches }) => patches.filter(textures.of));
+			const state = JSON.stringify([
+				size,
+				layers.map(({ camera, opacity }) => [
+					camera.view,
+					camera.tilt,
+					opacity,
+				]),
+				resident.map(patches =>
+					patches.map(({ key, centre }) => [key, centre]),
+				),
+			]);
+			if (state === painted) return;
+			painted = state;
+			if (canvas.width !== size[0] || canvas.height !== size[1]) {
+				[canvas.width, canvas.height] = size;
+			}
+			painter.clear();
+			layers.forEach(({ camera, opacity }, index) =>
+				painter.paint(
+					camera,
+					resident[index].map(patch => [patch, textures.of(patch)]),
+					opacity,
+				),
+			);
+			if (!canvas.isConnected) element.prepend(canvas);
+		},
+	};
+}
