@@ -47,7 +47,7 @@ export default [
 		},
 	},
 	{
-		files: ['app/**/*.test.js', 'app/testing/**'],
+		files: ['app/**/*.test.js', 'app/testing/**', 'app/__mocks__/**'],
 		languageOptions: { globals: globals.jest },
 	},
 	{

@@ -7,7 +7,7 @@
 			content="width=device-width, initial-scale=1, viewport-fit=cover"
 		/>
 		<title>Tour Creator</title>
-		<link rel="icon" href="data:," />
+		<link rel="icon" href="/favicon.png" />
 		<style>
 			html,
 			body,

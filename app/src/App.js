@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './translations';
+import { ImagingHost } from '@/components/atoms';
 import { DialogHost, LaunchGate } from '@/components/template';
 import { AppStack } from '@/navigators/AppStack';
 import { queryClient } from '@/services/queryClient';
@@ -17,6 +18,7 @@ export function App() {
 						<AppStack />
 					</LaunchGate>
 					<DialogHost />
+					<ImagingHost />
 				</QueryClientProvider>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>

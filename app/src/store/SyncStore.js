@@ -203,12 +203,12 @@ export class SyncStore {
 	}
 
 	async #upload() {
-		await this.#context.images.loaded;
+		await this.#context.images.ready;
 		return pushImages(this.#context);
 	}
 
 	async #download() {
-		await this.#context.images.loaded;
+		await this.#context.images.ready;
 		try {
 			this.set({ restoreError: await pullImages(this.#context) });
 		} finally {

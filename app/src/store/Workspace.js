@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
+import { Image } from 'expo-image';
 import { Database } from '@/database/Database';
 import { Records } from '@/database/Records';
 import * as files from '@/services/files';
@@ -44,6 +45,8 @@ export class Workspace {
 		await this.#stopStores();
 		await this.database.erase();
 		await files.remove(this.folder);
+		await files.emptyScratch();
+		await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 	}
 
 	#stopStores() {

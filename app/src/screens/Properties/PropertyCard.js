@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms';
 import { CoverCard, SyncBadge } from '@/components/molecules';
 import { useWorkspace } from '@/store';
+import { MediaStore } from '@/store/MediaStore';
 import { TourListStore } from '@/store/TourListStore';
 import { TourSummaryStore } from '@/store/TourSummaryStore';
 
@@ -22,6 +23,7 @@ export const PropertyCard = observer(function PropertyCard({
 		<CoverCard
 			title={property.name}
 			detail={property.address}
+			uri={workspace.store(MediaStore).coverUriOf(property.id)}
 			scene={startScene}
 			icon={House}
 			onPress={onPress}

@@ -9,11 +9,13 @@ import { Page } from '@/components/template';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { confirm, notifyError } from '@/services/dialogs';
 import { useStore } from '@/store';
+import { MediaStore } from '@/store/MediaStore';
 import { PropertyStore } from '@/store/PropertyStore';
 
 export function PropertyEditor({ navigation, route }) {
 	const { t } = useTranslation('properties');
 	const properties = useStore(PropertyStore);
+	const media = useStore(MediaStore);
 	const propertyId = route.params?.propertyId;
 	const property = properties.get(propertyId);
 	const { control, formState, handleSubmit, setFocus } = useForm({
@@ -36,12 +38,16 @@ export function PropertyEditor({ navigation, route }) {
 	async function remove() {
 		const isConfirmed = await confirm({
 			title: t('deleteTitle'),
-			text: t('deleteText', { name: property.name, count: 0 }),
+			text: t('deleteText', {
+				name: property.name,
+				count: await media.countOf(propertyId),
+			}),
 			confirmTitle: t('delete'),
 			danger: true,
 		});
 		if (!isConfirmed) return;
 		await properties.remove(propertyId);
+		await media.removeProperty(propertyId);
 		releaseGuard();
 		navigation.popToTop();
 	}

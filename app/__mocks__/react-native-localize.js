@@ -1,0 +1,8 @@
+export const findBestLanguageTag = ([languageTag]) => ({
+	languageTag,
+	isRTL: false,
+});
+
+export const getLocales = () => [
+	{ countryCode: 'US', languageTag: 'en-US', languageCode: 'en', isRTL: false },
+];
