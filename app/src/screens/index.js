@@ -1,6 +1,9 @@
+export { BatchReview } from './BatchReview/BatchReview';
+export { ImportScenes } from './ImportScenes/ImportScenes';
 export { Paywall } from './Paywall/Paywall';
 export { Properties } from './Properties/Properties';
 export { PropertyDetail } from './PropertyDetail/PropertyDetail';
 export { PropertyEditor } from './PropertyEditor/PropertyEditor';
+export { SceneReview } from './SceneReview/SceneReview';
 export { SignIn } from './SignIn/SignIn';
 export { Welcome } from './Welcome/Welcome';

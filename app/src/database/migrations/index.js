@@ -1,2 +1,3 @@
 export { default as v001 } from './001-records';
+export { default as v002 } from './002-images';
 export { default as v003 } from './003-media';

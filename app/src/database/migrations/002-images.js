@@ -1,0 +1,10 @@
+export default `
+CREATE TABLE images (key TEXT PRIMARY KEY);
+
+CREATE TABLE pending_scenes (
+	seq INTEGER PRIMARY KEY AUTOINCREMENT,
+	id TEXT NOT NULL UNIQUE,
+	tour_id TEXT NOT NULL,
+	body TEXT NOT NULL
+);
+`;
