@@ -203,12 +203,12 @@ export class SyncStore {
 	}
 
 	async #upload() {
-		await this.#context.images.ready;
+		await this.#context.images.loaded;
 		return pushImages(this.#context);
 	}
 
 	async #download() {
-		await this.#context.images.ready;
+		await this.#context.images.loaded;
 		try {
 			this.set({ restoreError: await pullImages(this.#context) });
 		} finally {
