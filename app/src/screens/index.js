@@ -4,6 +4,7 @@ export { Paywall } from './Paywall/Paywall';
 export { Properties } from './Properties/Properties';
 export { PropertyDetail } from './PropertyDetail/PropertyDetail';
 export { PropertyEditor } from './PropertyEditor/PropertyEditor';
+export { PropertyMedia } from './PropertyMedia/PropertyMedia';
 export { SceneReview } from './SceneReview/SceneReview';
 export { SignIn } from './SignIn/SignIn';
 export { Welcome } from './Welcome/Welcome';

@@ -3,7 +3,7 @@ import {
 	roomKey,
 	roomsWithoutPhoto,
 } from '@tours/core/media/items';
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { MediaStore } from './MediaStore';
 import { TourListStore } from './TourListStore';
 import { TourStore } from './TourStore';
@@ -32,7 +32,7 @@ export class MediaGridStore {
 		this.#workspace = workspace;
 		this.#media = workspace.store(MediaStore);
 		this.propertyId = propertyId;
-		makeAutoObservable(this, { loadError: observable.ref });
+		makeAutoObservable(this, { loadError: observableRef });
 		this.load();
 	}
 
@@ -132,5 +132,10 @@ export class MediaGridStore {
 	stopSelecting() {
 		this.isSelecting = false;
 		this.selectedIds.clear();
+	}
+
+	reset() {
+		this.stopSelecting();
+		this.filterKey = ALL.key;
 	}
 }

@@ -1,7 +1,9 @@
 import { RuleError } from '@tours/core/RuleError';
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 import * as files from '@/services/files';
+import { ImportStore } from './ImportStore';
 import { MediaStore } from './MediaStore';
+import { TourStore } from './TourStore';
 
 const SPARE_BYTES = 20_000_000;
 
@@ -16,17 +18,17 @@ export class MediaImportStore {
 	/** Picked files that are 360° photos, held back for the tour. */
 	panoramas = [];
 
-	#media;
+	#workspace;
 	#propertyId;
 	#running;
 
 	constructor(workspace, propertyId) {
-		this.#media = workspace.store(MediaStore);
+		this.#workspace = workspace;
 		this.#propertyId = propertyId;
 		makeAutoObservable(this, {
-			waiting: observable.shallow,
-			failures: observable.shallow,
-			panoramas: observable.shallow,
+			waiting: observableShallow,
+			failures: observableShallow,
+			panoramas: observableShallow,
 		});
 	}
 
@@ -34,12 +36,29 @@ export class MediaImportStore {
 		return this.done + this.waiting.length;
 	}
 
-	/** `picked` comes from a picker; `options` go to `MediaStore.add`. */
-	add(picked, options) {
-		const isIdle = this.waiting.length === 0;
-		this.waiting.push(...picked.map(file => ({ file, options })));
-		if (isIdle) this.#running = this.#work();
-		return this.#running;
+	/** `picked` comes from a picker. */
+	add(picked) {
+		return this.#enqueue(picked, file => this.#addOne(file));
+	}
+
+	keepPanoramas() {
+		return this.#enqueue(this.clear('panoramas'), file =>
+			this.#addOne(file, { keepPanorama: true }),
+		);
+	}
+
+	/** Hands them to the tour for review, and gives how many it took. */
+	async sendPanoramasTo(tourId) {
+		const tour = this.#workspace.store(TourStore, tourId);
+		const scenes = this.#workspace.store(ImportStore, tourId);
+		let taken = 0;
+		await this.#enqueue(this.clear('panoramas'), async file => {
+			if (!tour.contents) await tour.load();
+			const floorId = tour.contents.floors[0].id;
+			await scenes.addPicked(file, { floorId, once: true });
+			taken += 1;
+		});
+		return taken;
 	}
 
 	/** The file in hand is finished; the others are not started. */
@@ -56,26 +75,37 @@ export class MediaImportStore {
 		return this.#running;
 	}
 
+	#enqueue(picked, take) {
+		const isIdle = this.waiting.length === 0;
+		runInAction(() =>
+			this.waiting.push(...picked.map(file => ({ file, take }))),
+		);
+		if (isIdle) this.#running = this.#work();
+		return this.#running;
+	}
+
 	async #work() {
 		while (this.waiting.length > 0) {
-			const [next] = this.waiting;
-			const error = await this.#addOne(next).catch(refusal => refusal);
+			const [{ file, take }] = this.waiting;
+			const error = await take(file).catch(refusal => refusal);
 			runInAction(() => {
-				if (error) this.#leaveOut(next.file, error);
+				if (error) this.#leaveOut(file, error);
 				this.waiting.shift();
 				this.done = this.waiting.length > 0 ? this.done + 1 : 0;
 			});
 		}
 	}
 
-	async #addOne({ file: { uri, size = 0 }, options }) {
+	async #addOne({ uri, size = 0 }, options) {
 		if ((await files.freeBytes()) < size + SPARE_BYTES) {
 			throw new RuleError(
 				'media_no_space',
 				'There is not enough free space on this device.',
 			);
 		}
-		await this.#media.add({ propertyId: this.#propertyId, uri, ...options });
+		await this.#workspace
+			.store(MediaStore)
+			.add({ propertyId: this.#propertyId, uri, ...options });
 	}
 
 	#leaveOut(file, error) {

@@ -1,6 +1,6 @@
 import { parseNote } from '@tours/core/media/items';
 import { RuleError } from '@tours/core/RuleError';
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 import { v4 as uuid } from 'uuid';
 import * as rows from '@/database/mediaRows';
 import * as files from '@/services/files';
@@ -35,8 +35,8 @@ export class MediaStore {
 		this.#database = database;
 		this.#folder = `${folder}/media`;
 		makeAutoObservable(this, {
-			summaries: observable.shallow,
-			lists: observable.shallow,
+			summaries: observableShallow,
+			lists: observableShallow,
 			coverUriOf: false,
 			itemsOf: false,
 		});

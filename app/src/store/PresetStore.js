@@ -1,6 +1,6 @@
 import { parseOrRefuse } from '@tours/core/fields';
 import { boardPresets, presetSchema } from '@tours/core/media/presets';
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { v4 as uuid } from 'uuid';
 import { readSetting, writeSetting } from '@/database/settings';
 
@@ -20,7 +20,7 @@ export class PresetStore {
 
 	constructor({ database }) {
 		this.#database = database;
-		makeAutoObservable(this, { saved: observable.ref, get: false });
+		makeAutoObservable(this, { saved: observableRef, get: false });
 		readSetting(database, SETTING, FIRST_USE)
 			.catch(() => FIRST_USE)
 			.then(saved =>

@@ -1,9 +1,14 @@
 export { ActionBar } from './ActionBar/ActionBar';
+export { ChipStrip } from './ChipStrip/ChipStrip';
 export { CoverCard } from './CoverCard/CoverCard';
 export { Dialog } from './Dialog/Dialog';
 export { EmptyState } from './EmptyState/EmptyState';
 export { FormField } from './FormField/FormField';
+export { HandOverProgress } from './HandOverProgress/HandOverProgress';
+export { LeftoverMedia } from './LeftoverMedia/LeftoverMedia';
 export { Levelling } from './Levelling/Levelling';
+export { MediaTab } from './MediaTab/MediaTab';
+export { MediaTile } from './MediaTile/MediaTile';
 export { Notice } from './Notice/Notice';
 export { OfflineBanner } from './OfflineBanner/OfflineBanner';
 export { Panorama } from './Panorama/Panorama';

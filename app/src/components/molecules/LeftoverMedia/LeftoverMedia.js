@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { useStore } from '@/store';
+import { MediaStore } from '@/store/MediaStore';
+import { RecordIndex } from '@/store/RecordIndex';
+import { Notice } from '../Notice/Notice';
+
+/** Media is nowhere else, so it outlives a property deleted on another device. */
+export const LeftoverMedia = observer(function LeftoverMedia() {
+	const { t } = useTranslation('media');
+	const navigation = useNavigation();
+	const { summaries } = useStore(MediaStore);
+	const { isLoaded, byId } = useStore(RecordIndex, 'property');
+	if (!isLoaded) return null;
+
+	return [...summaries.values()].map(({ propertyId, count }) => {
+		const property = byId.get(propertyId);
+		if (property && !property.deletedAt) return null;
+		const name = property?.name ?? t('leftover.unnamed');
+		const onPress = () =>
+			navigation.navigate('PropertyMedia', { propertyId, name });
+		return (
+			<Notice
+				key={propertyId}
+				tone="attention"
+				text={t('leftover.text', { name, count })}
+				action={{ title: t('leftover.open'), onPress }}
+			/>
+		);
+	});
+});
