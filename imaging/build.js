@@ -23,8 +23,8 @@ const jobFilesIn = folder =>
 		.filter(name => /^\w+\.js$/.test(name))
 		.map(name => join(folder, name));
 
-/** The page's HTML, for the jobs in `jobFolder`. */
-export async function buildPage(jobFolder) {
+/** The page's HTML, for the jobs in `jobFolder`. `prelude` runs first in the worker. */
+export async function buildPage(jobFolder, prelude = '') {
 	const jobs = jobFilesIn(jobFolder).map(
 		file =>
 			`${basename(file, '.js')}: require(${JSON.stringify(file)}).default`,
@@ -34,7 +34,7 @@ export async function buildPage(jobFolder) {
 	const worker = await bundle({ stdin: { contents, resolveDir: here } });
 	const page = await bundle({
 		entryPoints: [join(here, 'src/page/page.js')],
-		define: { WORKER_SOURCE: JSON.stringify(worker) },
+		define: { WORKER_SOURCE: JSON.stringify(prelude + worker) },
 	});
 	return `<!doctype html><meta charset="utf-8"><script>${page}</script>`;
 }

@@ -9,7 +9,9 @@ import { takeIn, uriOf } from './files';
  * The manipulator would decode every pixel first, 286 MB for 72 megapixels.
  * expo-image decodes straight to the size asked for, and upright.
  */
-async function decodeReduced(path, box) {
+async function decodeReduced(path, side) {
+	// A square, since iOS fits the box before it turns the picture upright.
+	const box = { maxWidth: side, maxHeight: side };
 	// Its caches go by address, and a path may hold another picture by now.
 	const uri = `${uriOf(path)}#${uuid()}`;
 	try {
@@ -26,21 +28,21 @@ export async function writeResized({
 	from,
 	to,
 	maxWidth,
-	maxHeight,
+	maxHeight = maxWidth,
 	quality = 0.85,
 }) {
-	const box = { maxWidth: maxWidth ?? 65535, maxHeight: maxHeight ?? 65535 };
 	const held = [];
 	const hold = native => {
 		held.push(native);
 		return native;
 	};
 	try {
-		const decoded = hold(await decodeReduced(from, box));
+		const decoded = hold(
+			await decodeReduced(from, Math.max(maxWidth, maxHeight)),
+		);
 		const context = hold(ImageManipulator.manipulate(decoded));
 		let picture = hold(await context.renderAsync());
-		// iOS fits the box before it turns the picture, so one side can be over.
-		const size = fitInside(picture, box);
+		const size = fitInside(picture, { maxWidth, maxHeight });
 		if (size.width < picture.width || size.height < picture.height) {
 			picture = hold(await context.resize(size).renderAsync());
 		}

@@ -14,9 +14,18 @@ const measure = blob =>
 		image.src = URL.createObjectURL(blob);
 	});
 
-export async function writeResized({ from, to, quality = 0.85, ...box }) {
+export async function writeResized({
+	from,
+	to,
+	maxWidth,
+	maxHeight = maxWidth,
+	quality = 0.85,
+}) {
 	const blob = await readBlob(from);
-	const { width, height } = fitInside(await measure(blob), box);
+	const { width, height } = fitInside(await measure(blob), {
+		maxWidth,
+		maxHeight,
+	});
 	// Given a Blob, the browser decodes and shrinks it off the main thread.
 	const bitmap = await createImageBitmap(blob, {
 		resizeWidth: width,

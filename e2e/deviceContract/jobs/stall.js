@@ -1,0 +1,4 @@
+export default function stall(_, io) {
+	io.progress(0);
+	return new Promise(() => {});
+}
