@@ -22,17 +22,32 @@ function levelYaw(hotspot, scene) {
 		: hotspot.yaw;
 }
 
-function linkedRooms({ scenes, hotspots }) {
+function markGroups(rooms) {
+	for (const root of rooms.values()) {
+		if (root.group) continue;
+		const group = new Set([root]);
+		for (const room of group) {
+			room.group = root;
+			for (const next of room.links.keys()) group.add(next);
+		}
+	}
+}
+
+function linkedRooms({ scenes, hotspots }, bearings) {
 	const rooms = new Map(
 		scenes.map(scene => [scene.id, { scene, links: new Map() }]),
 	);
-	for (const hotspot of hotspots) {
+	const link = (hotspot, isWanted) => {
 		const from = rooms.get(hotspot.sceneId);
 		const to = rooms.get(hotspot.targetSceneId);
-		if (from.scene.floorId !== to.scene.floorId) continue;
+		if (!from || from.scene.floorId !== to?.scene.floorId) return;
+		if (!isWanted(from, to)) return;
 		from.links.set(to, from.links.get(to) ?? levelYaw(hotspot, from.scene));
 		to.links.set(from, to.links.get(from) ?? null);
-	}
+	};
+	for (const hotspot of hotspots) link(hotspot, () => true);
+	if (bearings.length > 0) markGroups(rooms);
+	for (const bearing of bearings) link(bearing, (a, b) => a.group !== b.group);
 	return [...rooms.values()];
 }
 
@@ -82,9 +97,13 @@ function layOutFloor(floor, rooms) {
  * Each scene's pin, by id: `x` and `y` in 0..1 of its floor's frame, and
  * `heading`, the direction of the scene's levelled yaw 0 on the map as drawn,
  * clockwise from the top.
+ *
+ * `bearings`, shaped like hotspots, are directions solved from the pictures.
+ * They place only rooms that hotspots do not join yet, so a finished tour has
+ * the same map on every device.
  */
-export function layOutMap(contents) {
-	const rooms = linkedRooms(contents);
+export function layOutMap(contents, bearings = []) {
+	const rooms = linkedRooms(contents, bearings);
 	return new Map(
 		contents.floors.flatMap(floor => {
 			const here = rooms.filter(({ scene }) => scene.floorId === floor.id);
@@ -101,7 +120,7 @@ export function restingPlace({ floors, scenes }, sceneId, point) {
 	const { floorId } = scenes.find(({ id }) => id === sceneId);
 	const frame = frameOf(floors.find(({ id }) => id === floorId));
 	const here = scenes.filter(scene => scene.floorId === floorId);
-	const space = new PinSpace(frame, pinGap(frame, here.length) * 0.75);
+	const space = new PinSpace(frame, pinGap(frame, here.length) * 0.6);
 	for (const { id, autoPin, mapX, mapY } of here) {
 		if (autoPin || id === sceneId) continue;
 		space.take({ x: mapX * frame.width, y: mapY * frame.height });

@@ -15,16 +15,28 @@ function reachableFrom(startSceneId, exitsOf) {
 function linkFindings({ scenes, hotspots, startSceneId }) {
 	if (scenes.length < 2) return [];
 	const exitsOf = bySceneId(hotspots);
-	const entered = new Set(hotspots.map(hotspot => hotspot.targetSceneId));
+	const entranceOf = new Map(hotspots.map(link => [link.targetSceneId, link]));
 	const reached = reachableFrom(startSceneId, exitsOf);
 	const faultOf = id => {
-		if (!exitsOf.has(id)) return entered.has(id) ? 'dead_end' : 'unlinked';
+		if (!exitsOf.has(id)) return entranceOf.has(id) ? 'dead_end' : 'unlinked';
 		if (!reached.has(id)) return 'unreachable';
-		return entered.has(id) ? null : 'no_return';
+		return entranceOf.has(id) ? null : 'no_return';
 	};
-	return scenes
-		.map(({ id, floorId }) => ({ kind: faultOf(id), sceneId: id, floorId }))
-		.filter(({ kind }) => kind);
+	const missingLink = (kind, id) => {
+		const oneWay =
+			kind === 'dead_end'
+				? entranceOf.get(id)
+				: exitsOf.get(id)?.find(exit => reached.has(exit.targetSceneId));
+		return oneWay
+			? { sceneId: oneWay.targetSceneId, targetSceneId: oneWay.sceneId }
+			: null;
+	};
+	return scenes.flatMap(({ id, floorId }) => {
+		const kind = faultOf(id);
+		return kind
+			? { kind, sceneId: id, floorId, fix: missingLink(kind, id) }
+			: [];
+	});
 }
 
 function stairFindings({ floors, scenes, hotspots }) {
@@ -54,6 +66,8 @@ function stairFindings({ floors, scenes, hotspots }) {
  * - `no_return`: none leads back to the start scene
  * - `no_stairs`: none joins this floor to another
  * - `default_name`: the scene was never named
+ *
+ * Where one missing way back is the cause, `fix` is that link.
  */
 export const checkTour = (contents, isDefaultName = isNumberedScene) => [
 	...linkFindings(contents),

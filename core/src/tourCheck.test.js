@@ -28,3 +28,10 @@ test('names each room that a visitor would miss or be stuck in', async () => {
 		'default_name Scene 3',
 	]);
 });
+
+test('a one-way link is fixed by its way back, seen from either end', async () => {
+	const { draft, id } = await draftOf(['A', 'B'], ['AB']);
+	const wayBack = { sceneId: id('B'), targetSceneId: id('A') };
+	const fixes = checkTour(draft.contents).map(({ fix }) => fix);
+	assert.deepEqual(fixes, [wayBack, wayBack]);
+});

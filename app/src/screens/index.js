@@ -1,10 +1,15 @@
 export { BatchReview } from './BatchReview/BatchReview';
+export { HotspotEditor } from './HotspotEditor/HotspotEditor';
 export { ImportScenes } from './ImportScenes/ImportScenes';
 export { Paywall } from './Paywall/Paywall';
+export { Preview } from './Preview/Preview';
 export { Properties } from './Properties/Properties';
 export { PropertyDetail } from './PropertyDetail/PropertyDetail';
 export { PropertyEditor } from './PropertyEditor/PropertyEditor';
 export { PropertyMedia } from './PropertyMedia/PropertyMedia';
 export { SceneReview } from './SceneReview/SceneReview';
 export { SignIn } from './SignIn/SignIn';
+export { TourCheck } from './TourCheck/TourCheck';
+export { TourEditor } from './TourEditor/TourEditor';
+export { TourSettings } from './TourSettings/TourSettings';
 export { Welcome } from './Welcome/Welcome';

@@ -1,11 +1,13 @@
 import { Draft } from '@tours/core/edits/Draft';
+import { deleteTour, duplicateTour, restoreTour } from '@tours/core/edits/tour';
 import { imageKeyOf } from '@tours/core/records';
 import { RuleError } from '@tours/core/RuleError';
 import { checkTour } from '@tours/core/tourCheck';
 import { describeTour } from '@tours/core/tourJson';
 import i18next from 'i18next';
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { SceneImageStore } from './SceneImageStore';
+import { TourListStore } from './TourListStore';
 
 const isDefaultName = name =>
 	name ===
@@ -20,6 +22,8 @@ export class TourStore {
 	canRedo = false;
 	/** The scene that the editor's screens are at. */
 	currentSceneId = null;
+	/** Where the user last looked in that scene, for the map's cone. */
+	gaze = { yaw: 0 };
 
 	#workspace;
 	#draft;
@@ -28,15 +32,16 @@ export class TourStore {
 
 	constructor(workspace, tourId) {
 		const { records } = workspace;
+		this.id = tourId;
 		this.#workspace = workspace;
 		this.#draft = new Draft(tourId, (entries, alsoInTransaction) =>
 			records.save(entries, alsoInTransaction),
 		);
 		makeAutoObservable(this, {
-			contents: observable.ref,
-			property: observable.ref,
-			loadError: observable.ref,
-			lastStep: observable.ref,
+			contents: observableRef,
+			property: observableRef,
+			loadError: observableRef,
+			lastStep: observableRef,
 		});
 		this.#stopListening = records.subscribe(entries => this.#receive(entries));
 		this.load();
@@ -73,8 +78,35 @@ export class TourStore {
 		return this.lastStep !== null;
 	}
 
-	goTo(sceneId) {
+	get isDeleted() {
+		return Boolean(this.contents?.tour.deletedAt || this.property?.deletedAt);
+	}
+
+	goTo(sceneId, yaw = this.sceneById.get(sceneId)?.initialYaw ?? 0) {
 		this.currentSceneId = sceneId;
+		this.gaze.yaw = yaw;
+	}
+
+	/** Saves a copy of the tour, if the plan has room, and gives its id. */
+	duplicate(title) {
+		return this.#inTurn(async () => {
+			this.#workspace.store(TourListStore).requireRoom();
+			const entries = duplicateTour(this.#draft.contents, { title });
+			await this.#workspace.records.save(entries);
+			return entries[0].record.id;
+		});
+	}
+
+	remove() {
+		return this.#inTurn(() => this.#draft.save(deleteTour(this.contents)));
+	}
+
+	/** Undoes `remove`, if the plan still has room. */
+	restore() {
+		return this.#inTurn(() => {
+			this.#workspace.store(TourListStore).requireRoom();
+			return this.#draft.save(restoreTour(this.contents));
+		});
 	}
 
 	/** Resolves once the tour is read, or `loadError` says why not. */
@@ -86,7 +118,7 @@ export class TourStore {
 			if (!tour) throw new RuleError('tour_gone', 'This tour is not here.');
 			const property = await records.get('property', tour.propertyId);
 			const entries = await records.ofTour(tour.id);
-			draft.receive([{ type: 'tour', record: tour }, ...entries]);
+			draft.receive(entries);
 			runInAction(() => Object.assign(this, { property, loadError: null }));
 		}).catch(error => runInAction(() => (this.loadError = error)));
 	}

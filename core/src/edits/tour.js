@@ -12,6 +12,10 @@ export const setShowAddress = ({ tour }, { showAddress }) => [
 
 export const deleteTour = ({ tour }) => [deleted('tour', tour)];
 
+export const restoreTour = ({ tour }) => [
+	changed('tour', tour, { deletedAt: null }),
+];
+
 const copiedTypes = ['floor', 'scene', 'hotspot', 'blur', 'label', 'dismissal'];
 
 /** An unpublished copy that shares the photos. The new tour comes first. */

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components/atoms';
+import { sizes } from '@/theme';
+import { captionBoxes } from './drawing';
+import { styles } from './styles';
+
+/** The middle of each proposed link, as a button. */
+export function ProposalButtons({ pins, proposals, onPress }) {
+	const { t } = useTranslation('builder');
+	const pinById = new Map(pins.map(pin => [pin.id, pin]));
+	return proposals.map(({ id, a, b }) => {
+		const [from, to] = [pinById.get(a.sceneId), pinById.get(b.sceneId)];
+		if (!from || !to) return null;
+		const left = (from.x + to.x - sizes.target) / 2;
+		const top = (from.y + to.y - sizes.target) / 2;
+		return (
+			<Touchable
+				key={id}
+				aria-label={t('map.proposal', { from: from.name, to: to.name })}
+				onPress={() => onPress(id)}
+				style={[styles.pin, { left, top }]}
+			/>
+		);
+	});
+}
+
+/** The numbers and names on the pins, as buttons. */
+export function PinButtons({ pins, radius, box, sceneId, onPress }) {
+	const { t } = useTranslation('builder');
+	const captions = captionBoxes(pins, radius, box);
+	const half = sizes.target / 2;
+	return pins.flatMap(({ id, x, y, name, number, icons }) => [
+		captions.has(id) && (
+			<View
+				key={`${id} name`}
+				aria-hidden
+				style={[styles.caption, captions.get(id)]}
+			>
+				{icons.map((icon, index) => (
+					<Icon key={index} as={icon} size={12} />
+				))}
+				<Text allowFontScaling={false} numberOfLines={1} style={styles.name}>
+					{name}
+				</Text>
+			</View>
+		),
+		<Touchable
+			key={id}
+			aria-label={t('map.pin', { name })}
+			onPress={() => onPress(id)}
+			style={[styles.pin, { left: x - half, top: y - half }]}
+		>
+			<Text
+				allowFontScaling={false}
+				color={id === sceneId ? 'ground' : 'ink'}
+				style={[styles.number, { fontSize: Math.min(13, radius) }]}
+			>
+				{number}
+			</Text>
+		</Touchable>,
+	]);
+}

@@ -1,0 +1,83 @@
+import { RADIANS } from '@tours/core/sphere';
+
+// Each kind of shape is one SVG path, so a crowded floor costs few views.
+
+export const dots = (pins, radius) =>
+	pins
+		.map(({ x, y }) => {
+			const arc = `a${radius} ${radius} 0 1 0`;
+			return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+		})
+		.join('');
+
+/** One line for each pair of pins that `links` join, split by direction. */
+export function lines(links, pinById) {
+	const pairs = new Set(
+		links.map(link => `${link.sceneId} ${link.targetSceneId}`),
+	);
+	const paths = { twoWay: '', oneWay: '' };
+	for (const pair of pairs) {
+		const [from, to] = pair.split(' ');
+		const [a, b] = [pinById.get(from), pinById.get(to)];
+		const isTwoWay = pairs.has(`${to} ${from}`);
+		if (!a || !b || (isTwoWay && from > to)) continue;
+		paths[isTwoWay ? 'twoWay' : 'oneWay'] += `M${a.x} ${a.y}L${b.x} ${b.y}`;
+	}
+	return paths;
+}
+
+export function cone({ x, y }, bearing, length) {
+	const [left, right] = [-32, 32].map(side => {
+		const angle = (bearing + side) * RADIANS;
+		return `${x + length * Math.sin(angle)} ${y - length * Math.cos(angle)}`;
+	});
+	return `M${x} ${y}L${left}A${length} ${length} 0 0 1 ${right}Z`;
+}
+
+const CAPTION = { letter: 6.6, padding: 6, widest: 104, height: 16, icon: 13 };
+
+const overlap = (a, b) =>
+	a.left < b.left + b.width &&
+	b.left < a.left + a.width &&
+	a.top < b.top + b.height &&
+	b.top < a.top + a.height;
+
+/** A box beside each pin for its name, by id, where one hides nothing. */
+export function captionBoxes(pins, radius, box) {
+	const taken = pins.map(({ x, y }) => ({
+		left: x - radius,
+		top: y - radius,
+		width: 2 * radius,
+		height: 2 * radius,
+	}));
+	const isFree = place =>
+		place.left >= 0 &&
+		place.top >= 0 &&
+		place.left + place.width <= box.width &&
+		place.top + place.height <= box.height &&
+		!taken.some(other => overlap(place, other));
+
+	const boxes = new Map();
+	for (const { id, x, y, name, icons, crowded } of pins) {
+		const { letter, padding, widest, height, icon } = CAPTION;
+		const width =
+			Math.min(widest, name.length * letter + padding) + icons.length * icon;
+		const reach = radius + 2;
+		const sides = [
+			[0, 1, x - width / 2, y + reach],
+			[0, -1, x - width / 2, y - reach - height],
+			[1, 0, x + reach, y - height / 2],
+			[-1, 0, x - reach - width, y - height / 2],
+		];
+		// The side that faces away from the pin's links comes first.
+		const crowding = ([dx, dy]) => dx * crowded.x + dy * crowded.y;
+		const place = sides
+			.sort((a, b) => crowding(a) - crowding(b))
+			.map(([, , left, top]) => ({ left, top, width, height }))
+			.find(isFree);
+		if (!place) continue;
+		taken.push(place);
+		boxes.set(id, place);
+	}
+	return boxes;
+}
