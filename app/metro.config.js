@@ -6,4 +6,4 @@ buildPages();
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
-module.exports = config;
+module.exports = require('./scripts/requireServerForRelease.cjs')(config);

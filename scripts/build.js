@@ -22,7 +22,12 @@ function hashSources() {
 		.filter(entry => entry.isFile() && !entry.name.endsWith('.test.js'))
 		.map(entry => path.join(entry.parentPath, entry.name));
 	const hash = createHash('sha256');
-	for (const file of ['package-lock.json', 'app/index.js', ...files.sort()]) {
+	for (const file of [
+		'package-lock.json',
+		'app/index.js',
+		'app/app.json',
+		...files.sort(),
+	]) {
 		hash.update(file).update(readFileSync(file));
 	}
 	return hash.digest('hex');
