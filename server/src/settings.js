@@ -30,14 +30,16 @@ const variables = z.object({
 		/^postgres(ql)?$/,
 		'postgres://user:password@host/tours',
 	).optional(),
-	S3_URL: address(/^https?$/, 'http://store.internal:8333/tours').optional(),
+	S3_URL: address(/^https?$/, 'http://store.internal:8333/tours')
+		.regex(/\/\/[^/]+(\/[\w.-]+)+\/?$/, "must end in the bucket's name")
+		.optional(),
 	S3_REGION: z.string().default('us-east-1'),
 	S3_ACCESS_KEY_ID: z.string().optional(),
 	S3_SECRET_ACCESS_KEY: z.string().optional(),
 	SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
 	MAIL_FROM: z.string().optional(),
 	ACCOUNT_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_000),
-	MIN_FREE_DISK_MB: wholeNumber(0, 100_000_000).default(500),
+	MIN_FREE_DISK_MB: wholeNumber(0, 100_000_000).default(200),
 	LOG_LEVEL: z
 		.enum(['debug', 'info', 'warn', 'error', 'silent'], {
 			error: 'must be debug, info, warn, error or silent',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parseOrRefuse } from '@tours/core/fields';
 import { RuleError } from '@tours/core/RuleError';
 import { z } from 'zod';
+import { notFound } from '../http/errors.js';
 import { iso } from '../time.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { countAttempt, forgetAttempts } from './rateLimits.js';
@@ -58,8 +59,7 @@ export async function createAccount(services, form) {
 /** Returns the user whose email and password these are, or refuses. */
 export async function checkCredentials(services, form, clientAddress) {
 	const { email, password } = parseOrRefuse(credentials, form);
-	const guesser = `${email} ${clientAddress}`;
-	await countAttempt(services, 'guesses', guesser);
+	await countAttempt(services, 'guesses', email, clientAddress);
 	await countAttempt(services, 'guessesFromAnywhere', email);
 
 	const user = await findUserByEmail(services.db, email);
@@ -72,7 +72,12 @@ export async function checkCredentials(services, form, clientAddress) {
 			{ field: 'password' },
 		);
 	}
-	await forgetAttempts(services, 'guesses', guesser);
-	await forgetAttempts(services, 'guessesFromAnywhere', email);
+	await forgetAttempts(services, email);
+	return user;
+}
+
+export async function requireUserByEmail(db, email) {
+	const user = await findUserByEmail(db, parseOrRefuse(emailField, email));
+	if (!user) throw notFound('account');
 	return user;
 }

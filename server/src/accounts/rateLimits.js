@@ -10,12 +10,10 @@ const rateLimits = {
 	forms: { most: 60, windowMs: 15 * MINUTE_MS },
 };
 
-const hashFor = (limit, subject) => hashOf(`${limit} ${subject}`);
-
 /** Counts in the database, so that every copy of the server agrees. */
-export async function countAttempt({ db, now }, limit, subject) {
+export async function countAttempt({ db, now }, limit, subject, client = '') {
 	const { most, windowMs } = rateLimits[limit];
-	const hash = hashFor(limit, subject);
+	const hash = hashOf(`${limit} ${subject} ${client}`);
 	await db
 		.deleteFrom('attempts')
 		.where('hash', '=', hash)
@@ -23,7 +21,12 @@ export async function countAttempt({ db, now }, limit, subject) {
 		.execute();
 	const { count, expiresAt } = await db
 		.insertInto('attempts')
-		.values({ hash, count: 1, expiresAt: iso(now() + windowMs) })
+		.values({
+			hash,
+			subjectHash: hashOf(subject),
+			count: 1,
+			expiresAt: iso(now() + windowMs),
+		})
 		.onConflict(conflict =>
 			conflict
 				.column('hash')
@@ -40,8 +43,8 @@ export async function countAttempt({ db, now }, limit, subject) {
 	);
 }
 
-export const forgetAttempts = ({ db }, limit, subject) =>
+export const forgetAttempts = ({ db }, subject) =>
 	db
 		.deleteFrom('attempts')
-		.where('hash', '=', hashFor(limit, subject))
+		.where('subjectHash', '=', hashOf(subject))
 		.execute();

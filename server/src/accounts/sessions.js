@@ -6,7 +6,7 @@ import { DAY_MS } from '@tours/core/plan';
 import { RuleError } from '@tours/core/RuleError';
 import { hashOf, newSecret } from '../secrets.js';
 import { HOUR_MS, iso, SECOND_MS } from '../time.js';
-import { describeUser, unauthorized, withAccount } from './users.js';
+import { unauthorized, withAccount } from './users.js';
 
 const ACCESS_MS = HOUR_MS;
 const IDLE_MS = 180 * DAY_MS;
@@ -98,7 +98,7 @@ export async function signOut({ db, now }, refreshToken) {
 	if (pair) await endSession(db, pair.sessionId);
 }
 
-/** The user behind an `Authorization` header, or a refusal. */
+/** The row of the user behind an `Authorization` header, or a refusal. */
 export async function authenticate({ db, now }, authorization = '') {
 	const [, token = ''] = /^Bearer (\S+)$/i.exec(authorization) ?? [];
 	const found = await pairs(db)
@@ -116,5 +116,5 @@ export async function authenticate({ db, now }, authorization = '') {
 			.where('confirmedGeneration', '<', found.generation)
 			.execute();
 	}
-	return describeUser(found, now());
+	return found;
 }

@@ -22,8 +22,8 @@ export const findUserByEmail = (db, email) =>
 		.executeTakeFirst();
 
 /**
- * Runs `work({tx, user, nowMs, nextRevision, update})` in a transaction that
- * holds the account's row. An account's writes therefore commit in the order
+ * Runs `work(account)` in a transaction that holds the user's row.
+ * An account's writes therefore commit in the order
  * of their revisions, on any number of servers, and /sync can skip none.
  */
 export function withAccount({ db, now }, userId, work) {
@@ -39,7 +39,7 @@ export function withAccount({ db, now }, userId, work) {
 		if (!row) throw unauthorized();
 
 		const nowMs = now();
-		let { revision } = row;
+		let { revision, recordCount } = row;
 		const account = {
 			tx,
 			nowMs,
@@ -47,11 +47,12 @@ export function withAccount({ db, now }, userId, work) {
 			// Revisions keep up with the clock, so that after a restore from backup
 			// new changes still lie beyond the cursors that devices hold.
 			nextRevision: () => (revision = Math.max(revision + 1, nowMs)),
+			countNewRecord: () => ++recordCount,
 			update: async changes =>
 				(account.user = describeUser(await write(changes), nowMs)),
 		};
 		const result = await work(account);
-		if (revision !== row.revision) await write({ revision });
+		if (revision !== row.revision) await write({ revision, recordCount });
 		return result;
 	});
 }

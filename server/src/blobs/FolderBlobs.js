@@ -42,6 +42,13 @@ export class FolderBlobs {
 		});
 	}
 
+	/** The blob of this name, or the blobs directly under it. */
+	async list(name) {
+		const target = path.join(this.root, name);
+		if ((await fs.stat(target)).isFile()) return [name];
+		return (await fs.readdir(target)).map(file => `${name}/${file}`);
+	}
+
 	/** Removes a blob, or all the blobs under a folder-like name. */
 	remove(name) {
 		return fs.rm(path.join(this.root, name), { recursive: true, force: true });

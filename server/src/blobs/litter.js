@@ -1,6 +1,7 @@
 // The database and the blob store share no transaction. So a blob is listed as
 // litter before it is written, and struck off by the commit that names it; and
 // the commit that drops a blob lists it again. A crash leaves nothing behind.
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tours/core/plan';
 import { iso } from '../time.js';
 
@@ -23,16 +24,32 @@ export const expectBlob = ({ db, now }, name) =>
 export const keepBlob = (tx, name) =>
 	tx.deleteFrom('litter').where('blob', '=', name).execute();
 
-export async function removeLitter({ db, blobs, now }) {
+/** Lets nothing be removed during `work`, so that a backup finds every blob. */
+export async function holdingLitter({ db, now }, work) {
+	const id = randomUUID();
+	await db
+		.insertInto('litterHolds')
+		.values({ id, expiresAt: iso(now() + DAY_MS) })
+		.execute();
+	return work().finally(() =>
+		db.deleteFrom('litterHolds').where('id', '=', id).execute(),
+	);
+}
+
+export async function removeLitter({ db, blobs, now }, signal) {
 	let due;
 	do {
 		due = await db
 			.selectFrom('litter')
 			.select('blob')
 			.where('dueAt', '<=', iso(now()))
+			.where(({ not, exists }) =>
+				not(exists(db.selectFrom('litterHolds').select('id'))),
+			)
 			.limit(BATCH)
 			.execute();
 		for (const { blob } of due) {
+			if (signal?.aborted) return;
 			await blobs.remove(blob);
 			await db.deleteFrom('litter').where('blob', '=', blob).execute();
 		}

@@ -7,6 +7,7 @@ const statusOfCode = {
 	pro_required: 402,
 	forbidden: 403,
 	taken_down: 403,
+	suspended: 403,
 	not_found: 404,
 	missing_parent: 409,
 	image_mismatch: 409,
@@ -44,6 +45,9 @@ export function describeError(error) {
 	const { code, message, details, statusCode } = error;
 	if (error instanceof RuleError) {
 		return { status: statusOfCode[code] ?? 400, code, message, details };
+	}
+	if (code === 'ECONNRESET' && message === 'aborted') {
+		return { status: 400, code: 'aborted', message: 'The request broke off.' };
 	}
 	if (statusCode >= 400 && statusCode < 500) {
 		return {

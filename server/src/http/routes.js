@@ -7,8 +7,13 @@ import {
 	standInRoutes,
 } from '../accounts/routes.js';
 import { authenticate } from '../accounts/sessions.js';
+import { describeUser } from '../accounts/users.js';
+import { requireDiskSpace } from '../blobs/scratch.js';
+import { hostingRoutes } from '../hosting/routes.js';
 import { imageRoutes } from '../images/routes.js';
 import { accountPages } from '../pages/routes.js';
+import { announceLiveState } from '../publishing/publications.js';
+import { publishRoutes } from '../publishing/routes.js';
 import { purchaseRoutes } from '../purchases/routes.js';
 import { recordRoutes } from '../records/routes.js';
 import { notFound, prepareErrorReply } from './errors.js';
@@ -19,16 +24,38 @@ const browserApp = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 async function signedInRoutes(app, { services }) {
 	app.decorateRequest('user');
 	app.addHook('onRequest', async request => {
-		request.user = await authenticate(services, request.headers.authorization);
+		const row = await authenticate(services, request.headers.authorization);
+		request.user = describeUser(row, services.now());
+		await announceLiveState(services, request.user, row.announcedLiveState);
+	});
+	app.addHook('preHandler', async ({ method, body }) => {
+		// A deletion must get through, since it frees space and stops a link.
+		if (['PUT', 'POST'].includes(method) && !body?.deletedAt)
+			await requireDiskSpace(services);
 	});
 	for (const routes of [
 		accountRoutes,
 		purchaseRoutes,
 		recordRoutes,
 		imageRoutes,
+		publishRoutes,
 	]) {
 		app.register(routes, { services });
 	}
+}
+
+// The route's pattern stands in for the address, which may hold a token.
+async function logRequest({ method, routeOptions, user, log }, reply) {
+	log.info(
+		{
+			method,
+			route: routeOptions.url,
+			status: reply.statusCode,
+			ms: Math.round(reply.elapsedTime),
+			userId: user?.id,
+		},
+		'request',
+	);
 }
 
 async function privateRoutes(app, { services }) {
@@ -38,8 +65,10 @@ async function privateRoutes(app, { services }) {
 			'x-content-type-options': 'nosniff',
 		});
 	});
+	app.addHook('onResponse', logRequest);
 	app.get('/healthz', { logLevel: 'warn' }, async () => {
 		await services.db.selectFrom('users').select('id').limit(1).execute();
+		await services.blobs.check();
 		return { ok: true };
 	});
 	app.register(accountPages, { services });
@@ -64,6 +93,7 @@ export function addRoutes(app, services) {
 	});
 
 	app.register(privateRoutes, { services });
+	app.register(hostingRoutes, { services });
 	if (services.settings.isLocal && existsSync(browserApp)) {
 		app.register(fastifyStatic, { root: browserApp });
 	}

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { limits } from '@tours/core/limits';
+import { requireBytesWithinLimit } from '@tours/core/imageInspection';
 import { RuleError } from '@tours/core/RuleError';
 import { withAccount } from '../accounts/users.js';
 import { expectBlob, keepBlob } from '../blobs/litter.js';
@@ -13,14 +13,6 @@ import { checkImage } from './checkImage.js';
 import { announceImage, findImage, releaseImages } from './imageRows.js';
 
 const megabytes = bytes => Math.ceil(bytes / 1e6);
-
-function requireSize(bytes) {
-	if (!(bytes > limits.maxImageBytes)) return;
-	throw new RuleError(
-		'image_too_large',
-		`An image may have ${megabytes(limits.maxImageBytes)} MB at most.`,
-	);
-}
 
 async function requireQuota(db, ownerId, bytes, { quotaBytes }) {
 	const { used } = await db
@@ -50,12 +42,14 @@ async function saveStream(stream, file) {
 	async function* measured() {
 		// The request must outlive a refusal, or the client could not be told.
 		for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-			requireSize((bytes += chunk.length));
+			requireBytesWithinLimit((bytes += chunk.length));
 			hash.update(chunk);
 			yield chunk;
 		}
 	}
-	await pipeline(measured, createWriteStream(file));
+	await pipeline(measured, createWriteStream(file)).finally(() =>
+		stream.resume(),
+	);
 	return { key: hash.digest('hex'), bytes };
 }
 
@@ -85,12 +79,12 @@ async function attach(account, settings, { type, id }, upload) {
 export async function receiveImage(services, userId, target, stream) {
 	const { db, blobs, settings } = services;
 	const row = await requireOwnRow(db, userId, target.type, target.id);
-	requireSize(target.declaredBytes);
+	requireBytesWithinLimit(target.declaredBytes);
 
 	return withScratch(services, async folder => {
 		const file = path.join(folder, 'upload');
 		const upload = await saveStream(stream, file);
-		await checkImage(target.type, file);
+		await checkImage(target.type, file, upload.bytes);
 		requireMatch(row, upload.key);
 		if (!(await findImage(db, userId, upload.key))) {
 			await requireQuota(db, userId, upload.bytes, settings);

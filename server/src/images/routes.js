@@ -13,7 +13,7 @@ export async function imageRoutes(app, { services }) {
 
 	for (const [type, url] of Object.entries(urlOfType)) {
 		app.put(url, async ({ user, params: { id }, headers, raw }) => {
-			const declaredBytes = Number(headers['content-length']);
+			const declaredBytes = Number(headers['content-length'] ?? 0);
 			const target = { type, id, declaredBytes };
 			return { remoteKey: await receiveImage(services, user.id, target, raw) };
 		});

@@ -93,3 +93,20 @@ a {
 	color: #c00000;
 	font-weight: 600;
 }
+.tick {
+	display: flex;
+	align-items: center;
+	gap: 12px;
+	min-height: 44px;
+	font: inherit;
+	letter-spacing: 0;
+	text-transform: none;
+}
+.tick input {
+	flex: none;
+	width: 24px;
+	height: 24px;
+	min-height: 0;
+	margin: 0;
+	accent-color: #1a1a1a;
+}

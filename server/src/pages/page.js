@@ -11,14 +11,15 @@ const policy = [
 	// Browsers apply this to the redirect after a form, too.
 	`form-action 'self' ${new URL(signInClient.phoneRedirectUri).protocol}`,
 	"base-uri 'none'",
-	"frame-ancestors 'none'",
 ].join('; ');
 
-export const sendPage = (reply, title, content) =>
+export const sendPage = (reply, title, content, { isEmbeddable } = {}) =>
 	reply
 		.type('text/html; charset=utf-8')
 		.headers({
-			'content-security-policy': policy,
+			'content-security-policy': isEmbeddable
+				? policy
+				: `${policy}; frame-ancestors 'none'`,
 			'referrer-policy': 'no-referrer',
 			'x-robots-tag': 'noindex',
 		})
@@ -27,7 +28,7 @@ export const sendPage = (reply, title, content) =>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title} · 360 Property Tour Creator</title>
+<title>${title}</title>
 <style>${trusted(style)}</style>
 <header><h1>${title}</h1></header>
 <main>${content}</main>

@@ -1,7 +1,9 @@
 import formBody from '@fastify/formbody';
 import { prepareErrorReply } from '../http/errors.js';
+import { addDeletionPage } from './deletionPage.js';
 import { markup } from './html.js';
 import { sendPage } from './page.js';
+import { addResetPages } from './resetPages.js';
 import { addSignInPage } from './signInPage.js';
 
 /** The account's own web pages: plain forms, with no script and no cookie. */
@@ -12,4 +14,6 @@ export async function accountPages(app, { services }) {
 		return sendPage(reply, 'That did not work', markup`<p>${message}</p>`);
 	});
 	addSignInPage(app, services);
+	addResetPages(app, services);
+	addDeletionPage(app, services);
 }

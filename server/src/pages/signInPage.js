@@ -54,7 +54,8 @@ export function addSignInPage(app, services) {
 			${emailInput(form, problem)}
 			${passwordInput(problem, { note: 'For a new account, choose at least 8 characters.' })}
 			<button class="main" name="action" value="sign-in">Sign in</button>
-			<button name="action" value="create">Create account</button>`,
+			<button name="action" value="create">Create account</button>
+			<a href="/auth/forgot?${new URLSearchParams(request.query)}">Forgot your password?</a>`,
 		async submit(request, reply) {
 			const { code_challenge, redirect_uri, state } = request.query;
 			const { id } = await userFor(services, request);

@@ -3,6 +3,9 @@ import { requireRoomForTour } from '@tours/core/plan';
 import { RuleError } from '@tours/core/RuleError';
 import { countOf, keyOf, visibleTours } from './rows.js';
 
+// Far beyond any real use; deleted records count, since they are kept.
+const RECORDS_PER_ACCOUNT = 1_000_000;
+
 const mostPerParent = {
 	floor: limits.floorsPerTour,
 	scene: limits.scenesPerTour,
@@ -74,4 +77,12 @@ export async function requireRoom(account, { type, key, parent }, standingRow) {
 	} else {
 		await requireRoomUnder(tx, parent, type);
 	}
+}
+
+export function requireRoomInAccount(account) {
+	if (account.countNewRecord() <= RECORDS_PER_ACCOUNT) return;
+	throw new RuleError(
+		'quota_exceeded',
+		`An account holds at most ${RECORDS_PER_ACCOUNT} records.`,
+	);
 }

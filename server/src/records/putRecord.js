@@ -3,7 +3,8 @@ import { RuleError } from '@tours/core/RuleError';
 import { withAccount } from '../accounts/users.js';
 import { notFound } from '../http/errors.js';
 import { findImage, releaseImages } from '../images/imageRows.js';
-import { requireRoom } from './capacity.js';
+import { withdrawUnder } from '../publishing/publications.js';
+import { requireRoom, requireRoomInAccount } from './capacity.js';
 import { settleWrite } from './latestWins.js';
 import { placeRecord } from './placement.js';
 import { findRow, keyOf, recordOf } from './rows.js';
@@ -66,6 +67,7 @@ async function write(account, type, sent) {
 		...(await serverColumns(account, type, record, standingRow)),
 	};
 	if (!standingRow) {
+		requireRoomInAccount(account);
 		await tx.insertInto('records').values(row).execute();
 		return row;
 	}
@@ -75,7 +77,9 @@ async function write(account, type, sent) {
 	if (isHidden || row.imageKey !== standingRow.imageKey) {
 		await releaseImages(account, standingRow);
 	}
-	return row;
+	if (!isHidden) return row;
+	await withdrawUnder(account, row);
+	return findRow(tx, key);
 }
 
 /** Stores a device's version if it is the latest; returns the one that stands. */

@@ -9,6 +9,9 @@ export async function up(db) {
 		agent: ['text'],
 		// The last number given to a change of this account's records.
 		revision: ['bigint', required],
+		recordCount: ['integer', column => column.notNull().defaultTo(0)],
+		// 'published' or 'suspended': what its live tours' records last said.
+		announcedLiveState: ['text'],
 		createdAt: ['text', required],
 	});
 	await createTable(
@@ -59,9 +62,15 @@ export async function up(db) {
 		},
 		[['userId']],
 	);
-	await createTable(db, 'attempts', {
-		hash: ['text', key],
-		count: ['integer', required],
-		expiresAt: ['text', required],
-	});
+	await createTable(
+		db,
+		'attempts',
+		{
+			hash: ['text', key],
+			subjectHash: ['text', required],
+			count: ['integer', required],
+			expiresAt: ['text', required],
+		},
+		[['subjectHash']],
+	);
 }

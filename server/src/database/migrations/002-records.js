@@ -53,4 +53,8 @@ export async function up(db) {
 		{ blob: ['text', key], dueAt: ['text', required] },
 		[['dueAt']],
 	);
+	await createTable(db, 'litterHolds', {
+		id: ['text', key],
+		expiresAt: ['text', required],
+	});
 }

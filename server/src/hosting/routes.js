@@ -1,0 +1,157 @@
+import path from 'node:path';
+import { parseOrRefuse } from '@tours/core/fields';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import { notFound, prepareErrorReply } from '../http/errors.js';
+import { markup } from '../pages/html.js';
+import { sendPage } from '../pages/page.js';
+import { tourAssets } from '../tourPage/assets.js';
+import { renderTourPage } from '../tourPage/render.js';
+import { Links } from './Links.js';
+import { prepareText, sendText } from './textReplies.js';
+
+const FOR_EVER = 'max-age=31536000, immutable';
+const PICTURE_NAME = /^[\w-]+\.(avif|webp|jpg)$/;
+const pictureTypes = {
+	'.avif': 'image/avif',
+	'.webp': 'image/webp',
+	'.jpg': 'image/jpeg',
+};
+
+const discreet = {
+	'x-content-type-options': 'nosniff',
+	'x-robots-tag': 'noindex, nofollow',
+	'referrer-policy': 'no-referrer',
+};
+// "private" keeps shared caches from serving a tour after it has stopped.
+const askEachTime = { ...discreet, 'cache-control': 'private, no-cache' };
+const pictureHeaders = { ...discreet, 'cache-control': `private, ${FOR_EVER}` };
+
+const notices = {
+	suspended: [
+		'Tour suspended',
+		'This tour is suspended for now. Ask whoever sent you the link.',
+	],
+	not_found: [
+		'No tour here',
+		'This tour is not published. Check the link, or ask whoever sent it.',
+	],
+};
+
+const sighting = z.object({
+	visit: z.boolean().nullish(),
+	sceneId: z.string().nullish(),
+});
+
+/** Keeps what `make()` gives, for keys whose content can never change. */
+function memory(maxSize, sizeCalculation) {
+	const cache = new LRUCache({
+		maxSize,
+		sizeCalculation,
+		ignoreFetchAbort: true,
+		fetchMethod: (key, stale, { context: make }) => make(),
+	});
+	return (key, make) => cache.fetch(key, { context: make });
+}
+
+/** What visitors reach: pages, pictures and scripts, with no account. */
+export async function hostingRoutes(app, { services }) {
+	const links = new Links(services);
+	const rememberText = memory(32e6, text => text.size);
+	const rememberPicture = memory(64e6, bytes => bytes.length + 200);
+
+	function readPicture({ blobOfCut }, cutId, name) {
+		const blob = blobOfCut.get(cutId);
+		if (!blob || !PICTURE_NAME.test(name)) throw notFound('picture');
+		return rememberPicture(`${blob}/${name}`, async () => {
+			const bytes = await services.blobs.read(`${blob}/${name}`);
+			if (!bytes) throw notFound('picture');
+			return bytes;
+		});
+	}
+
+	async function preparePage(slug, { snapshot, agentJson }, query) {
+		const agent = JSON.parse(agentJson);
+		const { html, csp } = await renderTourPage({
+			tour: snapshot.tour,
+			base: `/t/${slug}`,
+			pageUrl: `${services.publicUrl}/t/${slug}`,
+			agent: Object.values(agent ?? {}).some(Boolean) ? agent : null,
+			query,
+			readPicture: (cutId, name) => readPicture(snapshot, cutId, name),
+		});
+		return prepareText(html, {
+			...askEachTime,
+			'content-type': 'text/html; charset=utf-8',
+			'content-security-policy': csp,
+		});
+	}
+
+	function showNotice(error, request, reply) {
+		const { code, message } = prepareErrorReply(error, reply);
+		const [title, text] = notices[code] ?? ['Tour unavailable', message];
+		return sendPage(reply, title, markup`<p>${text}</p>`, {
+			isEmbeddable: true,
+		});
+	}
+
+	app.get('/t/:slug', { errorHandler: showNotice }, async (request, reply) => {
+		const { slug } = request.params;
+		const link = await links.open(slug);
+		// Sites add tracking fields of their own, which must not defeat the cache.
+		const { room, yaw, pitch, fov } = request.query;
+		const query = { room, yaw, pitch, fov };
+		const key = JSON.stringify([link.snapshot.id, slug, link.agentJson, query]);
+		const page = await rememberText(key, () => preparePage(slug, link, query));
+		return sendText(request, reply, page);
+	});
+
+	app.get('/t/:slug/tour.json', async (request, reply) => {
+		const { snapshot } = await links.open(request.params.slug);
+		const text = await rememberText(snapshot.id, () =>
+			prepareText(JSON.stringify(snapshot.tour), {
+				...askEachTime,
+				'content-type': 'application/json; charset=utf-8',
+			}),
+		);
+		return sendText(request, reply, text);
+	});
+
+	app.get('/t/:slug/p/:cutId/:name', async ({ params }, reply) => {
+		const { snapshot } = await links.open(params.slug);
+		const bytes = await readPicture(snapshot, params.cutId, params.name);
+		return reply
+			.headers(pictureHeaders)
+			.type(pictureTypes[path.extname(params.name)])
+			.send(bytes);
+	});
+
+	// A beacon's JSON comes as plain text.
+	app.addContentTypeParser(
+		'text/plain',
+		{ parseAs: 'string' },
+		app.getDefaultJsonParser('error', 'error'),
+	);
+	app.post('/t/:slug/seen', { bodyLimit: 256 }, async (request, reply) => {
+		const { tourKey, snapshot } = await links.open(request.params.slug);
+		const { visit, sceneId } = parseOrRefuse(sighting, request.body);
+		if (visit) services.viewCounter.add(tourKey);
+		if (snapshot.sceneIds.has(sceneId))
+			services.viewCounter.add(tourKey, sceneId);
+		return reply.code(204).send();
+	});
+
+	app.get('/v/:name', async (request, reply) => {
+		const { name } = request.params;
+		const script = await rememberText(`/v/${name}`, async () => {
+			const asset = (await tourAssets()).get(name);
+			if (!asset) throw notFound('file');
+			return prepareText(asset.body, {
+				...discreet,
+				'content-type': asset.type,
+				'cache-control': `public, ${FOR_EVER}`,
+			});
+		});
+		return sendText(request, reply, script);
+	});
+}

@@ -1,0 +1,17 @@
+import { until } from './until.js';
+
+export const publishPath = tour => `/tours/${tour.id}/publish`;
+
+export const publishOutcome = (client, tour) =>
+	until(async () => {
+		const status = await client.ok('GET', publishPath(tour));
+		return status.publishState !== 'publishing' && status;
+	});
+
+/** Publishes, waits, and returns the status with its `url` and `brandedUrl`. */
+export async function publish(client, tour) {
+	await client.ok('POST', publishPath(tour));
+	const status = await publishOutcome(client, tour);
+	if (status.publishState !== 'published') throw new Error(status.error);
+	return status;
+}
