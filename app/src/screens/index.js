@@ -1,8 +1,13 @@
 export { BatchReview } from './BatchReview/BatchReview';
 export { HotspotEditor } from './HotspotEditor/HotspotEditor';
 export { ImportScenes } from './ImportScenes/ImportScenes';
+export { MediaCapture } from './MediaCapture/MediaCapture';
+export { MediaOrder } from './MediaOrder/MediaOrder';
+export { MediaViewer } from './MediaViewer/MediaViewer';
 export { Paywall } from './Paywall/Paywall';
 export { Preview } from './Preview/Preview';
+export { PhotoPack } from './PhotoPack/PhotoPack';
+export { PresetEditor } from './PresetEditor/PresetEditor';
 export { Properties } from './Properties/Properties';
 export { PropertyDetail } from './PropertyDetail/PropertyDetail';
 export { PropertyEditor } from './PropertyEditor/PropertyEditor';

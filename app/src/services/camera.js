@@ -25,11 +25,7 @@ export const useCameraAccess = () => useAccess(useCameraPermission(), true);
 export const useMicrophoneAccess = wanted =>
 	useAccess(useMicrophonePermission(), wanted);
 
-/** Resolves to false where settings cannot be opened for the user. */
-export async function openSettings() {
-	await Linking.openSettings();
-	return true;
-}
+export const openSettings = () => Linking.openSettings();
 
 const modesOf = device =>
 	[

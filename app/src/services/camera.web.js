@@ -1,4 +1,6 @@
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
+import { notify } from './dialogs';
 
 async function ask(constraints) {
 	try {
@@ -32,7 +34,8 @@ export const useCameraAccess = () => useAccess('video', true);
 
 export const useMicrophoneAccess = wanted => useAccess('audio', wanted);
 
-export const openSettings = async () => false;
+/** A page cannot open a browser's settings, so it says where they are. */
+export const openSettings = () => notify(t('media:capture.browserSettings'));
 
 const KINDS = ['ultra-wide', 'wide', 'telephoto', 'front'];
 

@@ -33,17 +33,25 @@ function asDeflateBlocks(chunk) {
 	return wrapped;
 }
 
+export function requireZipSize(bytes, entryCount = 0) {
+	if (bytes > MAX_CONTENT_BYTES) {
+		const gigabytes = Math.ceil(bytes / 1e8) / 10;
+		throw new RuleError(
+			'zip_too_large',
+			`This ZIP would be ${gigabytes} GB; one ZIP holds at most 4 GB.`,
+		);
+	}
+	if (entryCount > MAX_ENTRIES) {
+		throw new RuleError('zip_too_many', 'One ZIP holds at most 65,535 files.');
+	}
+}
+
 async function contentBytes(entries) {
 	let total = 0;
 	for (const { path, text } of entries) {
 		total += path ? await files.sizeOf(path) : text.length;
 	}
-	if (total > MAX_CONTENT_BYTES || entries.length > MAX_ENTRIES) {
-		throw new RuleError(
-			'zip_too_large',
-			'One ZIP holds at most 4 GB and 65,535 files.',
-		);
-	}
+	requireZipSize(total, entries.length);
 	return total;
 }
 

@@ -71,6 +71,12 @@ export class MediaStore {
 		});
 	}
 
+	async loadAll() {
+		const all = await this.#inTurn(() => rows.readSummaries(this.#database));
+		const lists = all.map(({ propertyId }) => this.load(propertyId));
+		return (await Promise.all(lists)).flat();
+	}
+
 	// Warnings rest on these two, so they ask the database and may throw.
 	async countAll() {
 		const all = await this.#inTurn(() => rows.readSummaries(this.#database));

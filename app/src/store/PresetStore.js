@@ -15,12 +15,17 @@ const FIRST_USE = {
 export class PresetStore {
 	saved = FIRST_USE;
 	isLoaded = false;
+	lastEdited = null;
 
 	#database;
 
 	constructor({ database }) {
 		this.#database = database;
-		makeAutoObservable(this, { saved: observableRef, get: false });
+		makeAutoObservable(this, {
+			saved: observableRef,
+			lastEdited: observableRef,
+			get: false,
+		});
 		readSetting(database, SETTING, FIRST_USE)
 			.catch(() => FIRST_USE)
 			.then(saved =>
@@ -37,10 +42,6 @@ export class PresetStore {
 		return this.get(this.saved.presetId);
 	}
 
-	get asZip() {
-		return this.saved.asZip;
-	}
-
 	get(id) {
 		return this.all.find(preset => preset.id === id) ?? null;
 	}
@@ -50,7 +51,8 @@ export class PresetStore {
 		const presets = id
 			? this.all.map(other => (other.id === id ? preset : other))
 			: [...this.all, preset];
-		return this.change({ presets, presetId: preset.id });
+		this.lastEdited = preset;
+		return this.change({ presets });
 	}
 
 	remove(id) {

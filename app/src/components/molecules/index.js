@@ -1,4 +1,5 @@
 export { ActionBar } from './ActionBar/ActionBar';
+export { CameraGate } from './CameraGate/CameraGate';
 export { ChipStrip } from './ChipStrip/ChipStrip';
 export { CoverCard } from './CoverCard/CoverCard';
 export { Dialog } from './Dialog/Dialog';

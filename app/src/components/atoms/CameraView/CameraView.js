@@ -54,10 +54,7 @@ function CameraSession({
 			const recorder = await videos.createRecorder({});
 			let ends;
 			const finished = new Promise((resolve, reject) => {
-				ends = [
-					path => resolve({ uri: uriOf(path), name: 'video.mp4' }),
-					reject,
-				];
+				ends = [path => resolve({ uri: uriOf(path) }), reject];
 			});
 			await recorder.startRecording(...ends);
 			const stop = async () => {
@@ -107,9 +104,10 @@ function CameraSession({
 /**
  * A live camera. `lens` comes from `useLenses`; `mode` is one of its modes.
  * `photoSize` is the `{width, height}` to aim for, upright.
- * `onReady` fires again after a change of lens, mode or audio. The ref has:
+ * `onReady` fires again after a change of lens, mode or audio; where a
+ * camera picks its own shape, it gets `{aspectRatio}`. The ref has:
  * - `takePhoto({sound})`, which gives `{uri}` of a temporary JPEG;
- * - `record()`, which gives `{stop, finished}`; `finished` gives `{uri, name}`,
+ * - `record()`, which gives `{stop, finished}`; `finished` gives `{uri}`,
  *   also when the system ends the recording;
  * - `lockExposure()`, true if it could, and `unlockExposure()`.
  */

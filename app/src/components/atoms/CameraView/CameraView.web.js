@@ -5,7 +5,7 @@ import { frameOf } from '@/services/videoFrame.web';
 const PHOTO_SIZE = { width: 3024, height: 4032 };
 const VIDEO_SIZE = { width: 1080, height: 1920 };
 const MAX_CANVAS_SIDE = 4096;
-const HAND_OVER_MS = 60_000;
+const HAND_OVER_MS = 30 * 60_000;
 
 /** Stands in for a phone's temporary file, which also does not last. */
 function temporaryUri(blob) {
@@ -21,10 +21,7 @@ function record(stream) {
 	const finished = new Promise((resolve, reject) => {
 		recorder.onerror = ({ error }) => reject(error);
 		recorder.ondataavailable = ({ data }) =>
-			resolve({
-				uri: temporaryUri(data),
-				name: data.type.includes('mp4') ? 'video.mp4' : 'video.webm',
-			});
+			resolve({ uri: temporaryUri(data) });
 	});
 	recorder.start();
 	return { finished, stop: async () => recorder.stop() };
@@ -69,7 +66,7 @@ export function CameraView({
 			isCurrent = false;
 			opening.then(stopStream);
 		};
-	}, [lens.id, width, height, withSound, isActive]);
+	}, [lens.id, mode, width, height, withSound, isActive]);
 
 	async function setExposureMode(exposureMode) {
 		const [track] = video.current.srcObject.getVideoTracks();
@@ -97,7 +94,9 @@ export function CameraView({
 				muted
 				playsInline
 				aria-hidden
-				onPlaying={() => onReady?.()}
+				onPlaying={({ target }) =>
+					onReady?.({ aspectRatio: target.videoWidth / target.videoHeight })
+				}
 				style={{
 					position: 'absolute',
 					width: '100%',

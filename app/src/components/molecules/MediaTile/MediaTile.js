@@ -9,8 +9,8 @@ import { useStore } from '@/store';
 import { MediaStore } from '@/store/MediaStore';
 import { styles } from './styles';
 
-/** An item's square picture with its marks. Whatever holds it names it. */
-export function MediaTile({ item, isCover, style }) {
+/** An item's square picture with its marks, unless `isBare`. Whatever holds it names it. */
+export function MediaTile({ item, isCover, isBare, style }) {
 	const { t } = useTranslation('media');
 	const media = useStore(MediaStore);
 	const isVideo = item.type === 'video';
@@ -28,13 +28,13 @@ export function MediaTile({ item, isCover, style }) {
 			)}
 			<View style={styles.marks}>
 				{isCover && <Badge title={t('cover')} tone="plain" />}
-				{Boolean(item.sharedAt) && (
+				{!isBare && Boolean(item.sharedAt) && (
 					<View style={styles.shared}>
 						<Icon as={Share2} size={14} />
 					</View>
 				)}
 			</View>
-			{Boolean(item.room || isVideo) && (
+			{!isBare && Boolean(item.room || isVideo) && (
 				<View style={styles.foot}>
 					<Text
 						variant="small"
