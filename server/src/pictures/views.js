@@ -2,14 +2,10 @@ import { CARD, PANELS, POSTER } from '@tours/viewer/sources/cutLayout';
 import { OPENING } from '@tours/viewer/stage/camera';
 import { fromPixels, resized } from './photo.js';
 import { project } from './project.js';
+import { qualityFor } from './quality.js';
 import { INLINE_WEBP } from './tiles.js';
 
-const PANEL_AVIF = {
-	quality: 70,
-	effort: 1,
-	tune: 'psnr',
-	chromaSubsampling: '4:2:0',
-};
+const PANEL_AVIF = { effort: 1, tune: 'psnr', chromaSubsampling: '4:2:0' };
 const CARD_JPEG = { quality: 82 };
 
 /** Projects at a larger size and shrinks, so that fine detail does not alias. */
@@ -24,9 +20,16 @@ function shrunkView(pixels, pose, { width, height }, up, oversampling) {
 }
 
 export async function cutView({ pixels }, pose, write) {
+	// The middle comes first. A side is never cut finer than it.
+	let middleQuality;
 	for (const panel of PANELS) {
 		const picture = project(pixels, pose, panel);
-		await write(panel.name, fromPixels(picture).avif(PANEL_AVIF));
+		const own = qualityFor(picture);
+		const quality = Math.min(own, (middleQuality ??= own));
+		await write(
+			panel.name,
+			fromPixels(picture).avif({ ...PANEL_AVIF, quality }),
+		);
 	}
 	const poster = await shrunkView(pixels, pose, POSTER, OPENING.y, 4);
 	await write(POSTER.name, fromPixels(poster).webp(INLINE_WEBP));

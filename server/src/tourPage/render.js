@@ -58,7 +58,7 @@ export async function renderTourPage({
 	const { style, script, csp, controlsName } = await builtViewer();
 	const place = placeOf(query);
 	const sceneOf = id => tour.scenes.find(scene => scene.id === id);
-	const linked = sceneOf(place.sceneId);
+	const linked = sceneOf(place.sceneId || tour.startSceneId);
 	const scene = linked ?? sceneOf(tour.startSceneId);
 	const { yaw = scene.initialYaw, pitch, fov } = linked ? place.view : {};
 	const cutView = !fov && viewAt(scene, { yaw, pitch });

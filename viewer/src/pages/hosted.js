@@ -14,6 +14,16 @@ function start() {
 	stage.go(opening.tour.scenes[0].id, opening.view);
 	addGestures(stage);
 
+	const poster = element.querySelector('.poster');
+	const { yaw, pitch } = stage.view;
+	stage.on('frame', () => {
+		const { view, camera } = stage;
+		const isUnmoved =
+			view.yaw === yaw && view.pitch === pitch && camera.isOpening;
+		const isLoading = ['waiting', 'soft'].includes(element.dataset.status);
+		if (!isUnmoved || !isLoading) poster?.remove();
+	});
+
 	const script = document.createElement('script');
 	script.src = opening.controls;
 	script.tourPage = { stage, base: opening.base };

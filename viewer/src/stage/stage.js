@@ -4,8 +4,9 @@ import { createSurface } from './surface.js';
 const STEP_MS = 240;
 const STEP_ZOOM = 0.25;
 const MOST_PIXELS_A_POINT = 2;
+const AHEAD_AFTER_MS = 200;
 const MOST_NEIGHBOURS = 6;
-const TURNS = [45, -45, 90, -90, 135, -135, 180];
+const TURNS = [1, 45, -45, 90, -90, 135, -135, 180];
 
 export const prefersStillness = () =>
 	matchMedia('(prefers-reduced-motion: reduce)').matches;
@@ -18,7 +19,7 @@ export const prefersStillness = () =>
  */
 export function createStage(element, source) {
 	const listeners = [];
-	let scenes, shown, leaving, motion, isScheduled, isAheadStale;
+	let scenes, shown, leaving, motion, isScheduled, isAheadStale, aheadTimer;
 	let ahead = [];
 	let screen = measure();
 
@@ -57,11 +58,19 @@ export function createStage(element, source) {
 			const target = scenes.get(targetSceneId);
 			return needed(patchesOf(cameraOf(target, arrival(target, { yaw }))));
 		});
-		const around = [1, ...TURNS].flatMap(turn =>
+		const around = (navigator.connection?.saveData ? [] : TURNS).flatMap(turn =>
 			needed(patchesOf(cameraOf(scene, { ...view, yaw: view.yaw + turn }))),
 		);
 		const once = patches => [...new Map(patches.map(p => [p.key, p])).values()];
 		return [once(arrivals), once(around)];
+	}
+
+	function planAhead() {
+		aheadTimer = null;
+		if (!stage.scene || !surface.textures) return;
+		ahead = lookAhead();
+		isAheadStale = false;
+		invalidate();
 	}
 
 	function leavingLayer(progress) {
@@ -96,10 +105,8 @@ export function createStage(element, source) {
 		}
 		if (layers.length) surface.show(layers, screen);
 
-		const isAtRest = !leaving && !motion;
-		if (isAheadStale && isAtRest && missing.every(textures.hasFailed)) {
-			ahead = lookAhead();
-			isAheadStale = false;
+		if (isAheadStale && !leaving && missing.every(textures.hasFailed)) {
+			aheadTimer ??= setTimeout(planAhead, AHEAD_AFTER_MS);
 		}
 		const held = leaving?.patches.filter(textures.of) ?? [];
 		textures.want([[...urgent, ...held], ...ahead]);
@@ -160,16 +167,18 @@ export function createStage(element, source) {
 			stage.emit('tour');
 		},
 
-		/** An unknown scene means the start scene. */
+		/** No scene means the start scene. So does an unknown one, less its view. */
 		go(sceneId, view, isWalking) {
 			const scene = scenes.get(sceneId) ?? scenes.get(stage.tour.startSceneId);
 			if (!scene) return;
 			stage.emit('leave');
-			if (shown) leaving = { ...shown, isWalking };
+			if (shown && scene.id !== stage.scene?.id) {
+				leaving = { ...shown, isWalking };
+			}
 			motion = null;
 			ahead = [];
 			stage.scene = scene;
-			setView(arrival(scene, scenes.has(sceneId) ? view : null));
+			setView(arrival(scene, sceneId && sceneId !== scene.id ? null : view));
 			stage.emit('scene');
 			stage.emit('view');
 		},
