@@ -12,6 +12,7 @@ export { Properties } from './Properties/Properties';
 export { PropertyDetail } from './PropertyDetail/PropertyDetail';
 export { PropertyEditor } from './PropertyEditor/PropertyEditor';
 export { PropertyMedia } from './PropertyMedia/PropertyMedia';
+export { Sample } from './Sample/Sample';
 export { SceneReview } from './SceneReview/SceneReview';
 export { SignIn } from './SignIn/SignIn';
 export { TourCheck } from './TourCheck/TourCheck';

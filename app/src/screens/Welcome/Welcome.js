@@ -27,7 +27,11 @@ export function Welcome({ navigation }) {
 		>
 			<ScrollView contentContainerStyle={styles.page}>
 				<View style={styles.cover}>
-					<Image accessibilityLabel={t('cover')} style={styles.picture} />
+					<Image
+						accessibilityLabel={t('cover')}
+						source={require('../../../assets/sample/cover.jpg')}
+						style={styles.picture}
+					/>
 					<Badge tone="ink" title={t('rendered')} />
 				</View>
 				<View style={styles.words}>

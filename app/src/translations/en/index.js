@@ -6,5 +6,6 @@ export { default as media } from './media.json';
 export { default as panorama } from './panorama.json';
 export { default as paywall } from './paywall.json';
 export { default as properties } from './properties.json';
+export { default as sample } from './sample.json';
 export { default as sync } from './sync.json';
 export { default as welcome } from './welcome.json';
