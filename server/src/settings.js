@@ -40,6 +40,7 @@ const variables = z.object({
 	MAIL_FROM: z.string().optional(),
 	ACCOUNT_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_000),
 	MIN_FREE_DISK_MB: wholeNumber(0, 100_000_000).default(200),
+	CACHE_MB: wholeNumber(0, 100_000).default(200),
 	LOG_LEVEL: z
 		.enum(['debug', 'info', 'warn', 'error', 'silent'], {
 			error: 'must be debug, info, warn, error or silent',
@@ -104,6 +105,7 @@ export function readSettings(mode, environment) {
 		mail: env.SMTP_URL && { url: env.SMTP_URL, from: env.MAIL_FROM },
 		quotaBytes: env.ACCOUNT_QUOTA_MB * 1e6,
 		minFreeBytes: env.MIN_FREE_DISK_MB * 1e6,
+		cacheBytes: env.CACHE_MB * 1e6,
 		logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
 	};
 }

@@ -57,8 +57,9 @@ function memory(maxSize, sizeCalculation) {
 /** What visitors reach: pages, pictures and scripts, with no account. */
 export async function hostingRoutes(app, { services }) {
 	const links = new Links(services);
-	const rememberText = memory(32e6, text => text.size);
-	const rememberPicture = memory(64e6, bytes => bytes.length + 200);
+	const halfOfCache = Math.max(1, services.settings.cacheBytes / 2);
+	const rememberText = memory(halfOfCache, text => text.size);
+	const rememberPicture = memory(halfOfCache, bytes => bytes.length + 200);
 
 	function readPicture({ blobOfCut }, cutId, name) {
 		const blob = blobOfCut.get(cutId);
