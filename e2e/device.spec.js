@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
+import sharp from 'sharp';
 import { buildPage } from '../imaging/build.js';
 import { cases } from './deviceContract/cases.js';
 import { startFixtures } from './deviceContract/fixtures.js';
@@ -125,4 +126,48 @@ test('a frame answers and reports a reload; a pager follows swipes', async ({
 	await page.getByRole('button', { name: 'First page' }).click();
 	await expect(page.getByRole('heading')).toHaveText('One');
 	await expect(page.getByRole('heading')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the imaging page works from a file, as it must on a phone', async ({
+	playwright,
+	launchOptions,
+}, testInfo) => {
+	const folder = testInfo.outputPath('documents');
+	await mkdir(folder);
+	await writeFile(
+		`${folder}/page.html`,
+		await buildPage(pathOf('deviceContract/jobs')),
+	);
+	const photo = await fetch(`${fixtures.url}/turned.jpg`);
+	await writeFile(
+		`${folder}/room #1.jpg`,
+		Buffer.from(await photo.arrayBuffer()),
+	);
+
+	// The switch behind the web view's allowFileAccessFromFileURLs.
+	const args = [
+		...(launchOptions.args ?? []),
+		'--allow-file-access-from-files',
+	];
+	const browser = await playwright.chromium.launch({ ...launchOptions, args });
+	try {
+		const page = await browser.newPage();
+		const rootUri = `${pathToFileURL(folder)}/`;
+		await page.goto(`${rootUri}page.html`);
+		const input = { from: 'room #1.jpg', to: 'result.jpg' };
+		const reply = await page.evaluate(
+			request =>
+				new Promise(resolve => {
+					window.ReactNativeWebView = { postMessage: resolve };
+					window.receive(request);
+				}),
+			JSON.stringify({ type: 'run', id: 1, name: 'redraw', input, rootUri }),
+		);
+		const { base64, ...chunk } = JSON.parse(reply);
+		expect(chunk).toMatchObject({ type: 'chunk', path: input.to, last: true });
+		const result = await sharp(Buffer.from(base64, 'base64')).metadata();
+		expect(result).toMatchObject({ width: 800, height: 400 });
+	} finally {
+		await browser.close();
+	}
 });

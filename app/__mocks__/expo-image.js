@@ -1,5 +1,6 @@
 // After src/Image.tsx and ios/ImageLoader.swift.
 import { readFileSync } from 'node:fs';
+import { fitInside } from '@tours/imaging/pictureSize';
 import { View } from 'react-native';
 import sharp from 'sharp';
 import { pathOfUri } from '../testing/phoneDisk';
@@ -9,25 +10,23 @@ export const Image = props => <View testID="expo-image" {...props} />;
 // Both platforms cache by address, whatever has happened to the file since.
 const memoryCache = new Map();
 
-async function decode(uri, { maxWidth, maxHeight }) {
-	const image = sharp(readFileSync(pathOfUri(uri)));
+async function decode(uri, box) {
+	const bytes = readFileSync(pathOfUri(uri));
+	const stored = await sharp(bytes).metadata();
 	// SDWebImage fits the box to the stored pixels, and turns them afterwards.
-	const turned = (await image.metadata()).orientation > 4;
-	const box = turned ? [maxHeight, maxWidth] : [maxWidth, maxHeight];
-	return image
-		.autoOrient()
-		.resize(...box, { fit: 'inside', withoutEnlargement: true })
-		.raw()
-		.toBuffer({ resolveWithObject: true });
+	const { width, height } = fitInside(stored, box);
+	const size =
+		stored.orientation > 4
+			? { width: height, height: width }
+			: { width, height };
+	return { ...size, bytes, release() {} };
 }
 
-Image.loadAsync = async (source, options = {}) => {
+Image.loadAsync = async (source, box = {}) => {
 	const uri = source.uri ?? source;
-	const key = JSON.stringify([uri, options]);
-	const { data, info } = memoryCache.get(key) ?? (await decode(uri, options));
-	memoryCache.clear();
-	memoryCache.set(key, { data, info });
-	return { ...info, data, release() {} };
+	const key = JSON.stringify([uri, box]);
+	if (!memoryCache.has(key)) memoryCache.set(key, await decode(uri, box));
+	return memoryCache.get(key);
 };
 
 Image.prefetch = jest.fn(async () => true);

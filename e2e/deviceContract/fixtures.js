@@ -39,10 +39,10 @@ const sources = {
 			.toBuffer(),
 };
 
-/** The stored pixels, with no profile or orientation applied. */
+/** The stored pixels, unturned, in the colours that a screen would show. */
 async function describe(bytes) {
 	const { format, width, height } = await sharp(bytes).metadata();
-	const small = await sharp(bytes, { ignoreIcc: true })
+	const small = await sharp(bytes)
 		.resize(6, 6, { fit: 'fill', kernel: 'nearest' })
 		.raw()
 		.toBuffer();

@@ -4,6 +4,8 @@ import { failureOf } from './fileCases.js';
 const from = 'pictures/source';
 const to = 'pictures/result.jpg';
 
+const white = Array(4).fill([255, 255, 255]);
+
 /** Fetches a source, lets `make` write `to`, and hands that in for checking. */
 async function through({ files }, url, name, make) {
 	await files.download({ url: `${url}/${name}`, path: from });
@@ -43,7 +45,7 @@ const redraws = (title, name, options, expected) => ({
 export const pictureCases = [
 	resizes('never enlarges', 'plain.jpg', [1024, 512], [400, 200]),
 	resizes('reads a path anew', 'tall.jpg', [1024, 512], [200, 400]),
-	resizes('gives upright, bare sRGB', 'turned.jpg', [400, 100], [200, 100]),
+	resizes('keeps the look, not the tags', 'turned.jpg', [400, 100], [200, 100]),
 	resizes('takes 72 megapixels', '72-megapixels.jpg', [4096], [4096, 2048]),
 	resizes(
 		'converts a picture larger than any canvas',
@@ -51,6 +53,15 @@ export const pictureCases = [
 		[16384, 8192],
 		[6000, 3000],
 	),
+	{
+		title: 'writeResized puts white behind a transparent picture',
+		run: (device, url) =>
+			through(device, url, 'clear.png', () =>
+				device.writeResized({ from, to, maxWidth: 100 }),
+			),
+		check: async (_, { expect, fixtures }) =>
+			expect((await fixtures.picture('clear.png')).colours).toEqual(white),
+	},
 	redraws('sees upright sRGB pixels', 'turned.jpg', undefined, {
 		width: 800,
 		height: 400,
@@ -73,7 +84,7 @@ export const pictureCases = [
 		},
 	),
 	redraws('sees white through glass', 'clear.png', undefined, {
-		colours: Array(4).fill([255, 255, 255]),
+		colours: white,
 	}),
 	{
 		title: 'a damaged picture is refused by name',

@@ -46,6 +46,14 @@ describe('the phone twins keep the device contract', () => {
 		60_000,
 	);
 
+	test('on Android too, a transparent picture gets a white ground', async () => {
+		const system = jest.replaceProperty(Platform, 'OS', 'android');
+		const { run, check } = cases.find(({ title }) => /transparent/.test(title));
+		const seen = await run({ files, writeResized }, fixtures.url);
+		system.restore();
+		await check(seen, { expect, fixtures });
+	});
+
 	test('a killed page fails its job, and the next job still runs', async () => {
 		const killed = runImagingJob('stall', {}).catch(error => error);
 		const next = runImagingJob('fill', { path: 'next', length: 3 });

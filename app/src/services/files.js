@@ -33,9 +33,13 @@ export async function emptyScratch() {
 	await remove(scratchFolder);
 	const folders = [disk.CachesDirectoryPath, disk.TemporaryDirectoryPath];
 	for (const folder of folders) {
-		for (const entry of await disk.readDir(folder)) {
-			if (leftover.test(entry.name)) await disk.unlink(entry.path);
-		}
+		const entries = await disk.readDir(folder);
+		// The system purges these folders too, and may get there first.
+		await Promise.allSettled(
+			entries
+				.filter(entry => leftover.test(entry.name))
+				.map(entry => disk.unlink(entry.path)),
+		);
 	}
 }
 
