@@ -22,7 +22,7 @@ async function decode(uri, box) {
 	return { ...size, bytes, release() {} };
 }
 
-Image.loadAsync = async (source, box = {}) => {
+Image.loadAsync = async (source, box) => {
 	const uri = source.uri ?? source;
 	const key = JSON.stringify([uri, box]);
 	if (!memoryCache.has(key)) memoryCache.set(key, await decode(uri, box));

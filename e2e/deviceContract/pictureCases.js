@@ -44,7 +44,7 @@ const redraws = (title, name, options, expected) => ({
 
 export const pictureCases = [
 	resizes('never enlarges', 'plain.jpg', [1024, 512], [400, 200]),
-	resizes('reads a path anew', 'tall.jpg', [1024, 512], [200, 400]),
+	resizes('reads a path anew, and needs no box', 'tall.jpg', [], [200, 400]),
 	resizes('keeps the look, not the tags', 'turned.jpg', [400, 100], [200, 100]),
 	resizes('takes 72 megapixels', '72-megapixels.jpg', [4096], [4096, 2048]),
 	resizes(

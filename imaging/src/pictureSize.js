@@ -1,10 +1,9 @@
 import { RuleError } from '@tours/core/RuleError';
 
+export const maxJpegSide = 65535;
+
 /** The largest size of the same shape inside the box, never enlarged. */
-export function fitInside(
-	{ width, height },
-	{ maxWidth = Infinity, maxHeight = Infinity },
-) {
+export function fitInside({ width, height }, { maxWidth, maxHeight }) {
 	const scale = Math.min(1, maxWidth / width, maxHeight / height);
 	return {
 		width: Math.max(1, Math.round(width * scale)),

@@ -26,7 +26,7 @@ async function makeRoomFor(path) {
 
 // What the pickers, the camera and the share sheet leave in the system's folders.
 const leftover =
-	/^(DocumentPicker|ImageManipulator|Shared)$|^rn_image_picker|^(?!ExponentAsset).*\.(jpe?g|hei[cf]|png|gif|webp|mov|mp4)$/i;
+	/^(DocumentPicker|ImageManipulator|Shared)$|^(rn_image_picker|VisionCamera)|^(?!ExponentAsset).*\.(jpe?g|hei[cf]|png|gif|webp|mov|mp4)$/i;
 
 /** Removes every temporary copy of the user's pictures. */
 export async function emptyScratch() {

@@ -1,5 +1,9 @@
 import * as disk from '@dr.pogodin/react-native-fs';
-import { fitInside, unreadablePicture } from '@tours/imaging/pictureSize';
+import {
+	fitInside,
+	maxJpegSide,
+	unreadablePicture,
+} from '@tours/imaging/pictureSize';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
@@ -56,7 +60,7 @@ async function saveOnWhite(picture, to, quality) {
 export async function writeResized({
 	from,
 	to,
-	maxWidth,
+	maxWidth = maxJpegSide,
 	maxHeight = maxWidth,
 	quality = 0.85,
 }) {

@@ -1,5 +1,9 @@
 import { bitmapToJpeg } from '@tours/imaging/page/canvasPictures';
-import { fitInside, unreadablePicture } from '@tours/imaging/pictureSize';
+import {
+	fitInside,
+	maxJpegSide,
+	unreadablePicture,
+} from '@tours/imaging/pictureSize';
 import { readBlob, writeBlob } from './browserDisk';
 
 /** The upright size. An image that is never shown is never decoded. */
@@ -17,7 +21,7 @@ const measure = blob =>
 export async function writeResized({
 	from,
 	to,
-	maxWidth,
+	maxWidth = maxJpegSide,
 	maxHeight = maxWidth,
 	quality = 0.85,
 }) {
