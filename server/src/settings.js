@@ -13,6 +13,17 @@ const wholeNumber = (min, max) => {
 const address = (protocol, example) =>
 	z.url({ protocol, abort: true, error: `must be an address like ${example}` });
 
+const proxy = z.union(
+	[
+		z.enum(['loopback', 'linklocal', 'uniquelocal']),
+		z.ipv4(),
+		z.ipv6(),
+		z.cidrv4(),
+		z.cidrv6(),
+	],
+	{ error: 'must list addresses or ranges, like loopback,10.0.0.0/8' },
+);
+
 const variables = z.object({
 	PORT: wholeNumber(0, 65535).default(8080),
 	HOST: z.string().default('127.0.0.1'),
@@ -25,7 +36,11 @@ const variables = z.object({
 			'must use https, since passwords and tokens travel over it',
 		)
 		.optional(),
-	TRUSTED_PROXIES: z.string().default('loopback'),
+	TRUSTED_PROXIES: z
+		.string()
+		.default('loopback')
+		.transform(list => list.split(',').map(each => each.trim()))
+		.pipe(z.array(proxy)),
 	DATABASE_URL: address(
 		/^postgres(ql)?$/,
 		'postgres://user:password@host/tours',

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
+import { readdirSync } from 'node:fs';
 import http from 'node:http';
 import { scratchIn } from '../src/blobs/scratch.js';
 import { until } from './until.js';
 
-/** Waits until a server is receiving or cutting an image. */
-export const untilAtWork = ({ env }) =>
-	until(async () => (await readdir(scratchIn(env.DATA_DIR))).length);
+/** Waits until one of the servers is receiving or cutting, and returns it. */
+export const untilAtWork = (...servers) =>
+	until(() =>
+		servers.find(({ env }) => readdirSync(scratchIn(env.DATA_DIR)).length),
+	);
 
 /** Sends half of an image. `finish()` sends the rest and gives the status. */
 export async function beginUpload(server, scene, image) {

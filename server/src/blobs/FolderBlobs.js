@@ -1,5 +1,10 @@
+import { readFile } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
+
+// Much cheaper for small files than its twin in fs/promises.
+const readWhole = promisify(readFile);
 
 async function flush(target) {
 	const handle = await fs.open(target);
@@ -36,7 +41,7 @@ export class FolderBlobs {
 
 	/** The bytes, or null if there is no such blob. */
 	read(name) {
-		return fs.readFile(path.join(this.root, name)).catch(error => {
+		return readWhole(path.join(this.root, name)).catch(error => {
 			if (['ENOENT', 'ENOTDIR', 'EISDIR'].includes(error.code)) return null;
 			throw error;
 		});

@@ -66,7 +66,10 @@ export class S3Blobs {
 			const xml = await (await this.#send('GET', `?${query}`)).text();
 			keys.push(...valuesOf('Key', xml));
 			isTruncated = valuesOf('IsTruncated', xml)[0] === 'true';
-			query.set('start-after', keys.at(-1));
+			query.set(
+				'continuation-token',
+				valuesOf('NextContinuationToken', xml)[0],
+			);
 		}
 		return keys.map(key => key.slice(this.folder.length));
 	}

@@ -7,6 +7,12 @@ import { iso } from '../time.js';
 
 const BATCH = 500;
 
+/** A name never used before, in one of 256 folders. */
+export function newBlobName(kind) {
+	const id = randomUUID();
+	return `${kind}/${id.slice(0, 2)}/${id}`;
+}
+
 export async function discardBlobs(db, names, dueMs) {
 	const dueAt = iso(dueMs);
 	for (let from = 0; from < names.length; from += BATCH) {

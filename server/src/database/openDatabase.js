@@ -8,6 +8,7 @@ import {
 	SqliteAdapter,
 	SqliteDialect,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
 export const sqliteFileIn = dataDir => path.join(dataDir, 'tours.sqlite');
@@ -26,7 +27,16 @@ function sqliteDialect(file) {
 	database.pragma('synchronous = FULL');
 	database.pragma('foreign_keys = ON');
 	database.pragma('secure_delete = ON');
-	return Object.assign(new SqliteDialect({ database }), {
+	// Kysely prepares each query anew, which costs more than running it.
+	const statements = new LRUCache({
+		max: 300,
+		memoMethod: sql => database.prepare(sql),
+	});
+	const reusing = {
+		prepare: sql => statements.memo(sql),
+		close: () => database.close(),
+	};
+	return Object.assign(new SqliteDialect({ database: reusing }), {
 		createAdapter: () => new AtomicSqliteAdapter(),
 	});
 }

@@ -1,8 +1,8 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { graceEndFor, linksAreLive } from '@tours/core/plan';
 import { RuleError } from '@tours/core/RuleError';
-import { LRUCache } from 'lru-cache';
 import { notFound } from '../http/errors.js';
+import { createMemory } from './memory.js';
 
 const SLUG = /^[0-9a-f]{24}$/;
 
@@ -13,12 +13,7 @@ const SLUG = /^[0-9a-f]{24}$/;
  */
 export class Links {
 	#asking = new Map();
-	#snapshots = new LRUCache({
-		maxSize: 16e6,
-		sizeCalculation: snapshot => snapshot.size,
-		ignoreFetchAbort: true,
-		fetchMethod: id => this.#readSnapshot(id),
-	});
+	#rememberSnapshot = createMemory(16e6, snapshot => snapshot.size);
 
 	constructor({ db, now }) {
 		this.db = db;
@@ -61,7 +56,9 @@ export class Links {
 		if (!linksAreLive(plan, this.now())) {
 			throw new RuleError('suspended', 'This tour is suspended.');
 		}
-		const snapshot = await this.#snapshots.fetch(snapshotId);
+		const snapshot = await this.#rememberSnapshot(snapshotId, () =>
+			this.#readSnapshot(snapshotId),
+		);
 		// An update went live between the two reads.
 		if (!snapshot) return this.#ask(slug);
 		return {

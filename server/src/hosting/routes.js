@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { parseOrRefuse } from '@tours/core/fields';
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { notFound, prepareErrorReply } from '../http/errors.js';
 import { markup } from '../pages/html.js';
@@ -8,7 +7,8 @@ import { sendPage } from '../pages/page.js';
 import { tourAssets } from '../tourPage/assets.js';
 import { renderTourPage } from '../tourPage/render.js';
 import { Links } from './Links.js';
-import { prepareText, sendText } from './textReplies.js';
+import { createMemory } from './memory.js';
+import { createTextSender } from './textReplies.js';
 
 const FOR_EVER = 'max-age=31536000, immutable';
 const PICTURE_NAME = /^[\w-]+\.(avif|webp|jpg)$/;
@@ -43,23 +43,15 @@ const sighting = z.object({
 	sceneId: z.string().nullish(),
 });
 
-/** Keeps what `make()` gives, for keys whose content can never change. */
-function memory(maxSize, sizeCalculation) {
-	const cache = new LRUCache({
-		maxSize,
-		sizeCalculation,
-		ignoreFetchAbort: true,
-		fetchMethod: (key, stale, { context: make }) => make(),
-	});
-	return (key, make) => cache.fetch(key, { context: make });
-}
-
 /** What visitors reach: pages, pictures and scripts, with no account. */
 export async function hostingRoutes(app, { services }) {
 	const links = new Links(services);
-	const halfOfCache = Math.max(1, services.settings.cacheBytes / 2);
-	const rememberText = memory(halfOfCache, text => text.size);
-	const rememberPicture = memory(halfOfCache, bytes => bytes.length + 200);
+	const { cacheBytes } = services.settings;
+	const sendText = createTextSender(cacheBytes / 4);
+	const rememberPicture = createMemory(
+		cacheBytes * 0.75,
+		bytes => bytes.length,
+	);
 
 	function readPicture({ blobOfCut }, cutId, name) {
 		const blob = blobOfCut.get(cutId);
@@ -81,11 +73,12 @@ export async function hostingRoutes(app, { services }) {
 			query,
 			readPicture: (cutId, name) => readPicture(snapshot, cutId, name),
 		});
-		return prepareText(html, {
+		const headers = {
 			...askEachTime,
 			'content-type': 'text/html; charset=utf-8',
 			'content-security-policy': csp,
-		});
+		};
+		return { text: html, headers };
 	}
 
 	function showNotice(error, request, reply) {
@@ -103,19 +96,18 @@ export async function hostingRoutes(app, { services }) {
 		const { room, yaw, pitch, fov } = request.query;
 		const query = { room, yaw, pitch, fov };
 		const key = JSON.stringify([link.snapshot.id, slug, link.agentJson, query]);
-		const page = await rememberText(key, () => preparePage(slug, link, query));
-		return sendText(request, reply, page);
+		return sendText(reply, key, () => preparePage(slug, link, query));
 	});
 
 	app.get('/t/:slug/tour.json', async (request, reply) => {
 		const { snapshot } = await links.open(request.params.slug);
-		const text = await rememberText(snapshot.id, () =>
-			prepareText(JSON.stringify(snapshot.tour), {
+		return sendText(reply, snapshot.id, () => ({
+			text: JSON.stringify(snapshot.tour),
+			headers: {
 				...askEachTime,
 				'content-type': 'application/json; charset=utf-8',
-			}),
-		);
-		return sendText(request, reply, text);
+			},
+		}));
 	});
 
 	app.get('/t/:slug/p/:cutId/:name', async ({ params }, reply) => {
@@ -142,17 +134,16 @@ export async function hostingRoutes(app, { services }) {
 		return reply.code(204).send();
 	});
 
-	app.get('/v/:name', async (request, reply) => {
-		const { name } = request.params;
-		const script = await rememberText(`/v/${name}`, async () => {
+	app.get('/v/:name', ({ params: { name } }, reply) =>
+		sendText(reply, `/v/${name}`, async () => {
 			const asset = (await tourAssets()).get(name);
 			if (!asset) throw notFound('file');
-			return prepareText(asset.body, {
+			const headers = {
 				...discreet,
 				'content-type': asset.type,
 				'cache-control': `public, ${FOR_EVER}`,
-			});
-		});
-		return sendText(request, reply, script);
-	});
+			};
+			return { text: asset.body, headers };
+		}),
+	);
 }

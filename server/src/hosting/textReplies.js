@@ -1,42 +1,46 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import { hashOf } from '../secrets.js';
+import { createMemory } from './memory.js';
 
-const brotli = promisify(zlib.brotliCompress);
-const gzip = promisify(zlib.gzip);
+const { BROTLI_PARAM_QUALITY, BROTLI_PARAM_LGWIN } = zlib.constants;
+// Higher settings cost many times more, for a few percent.
+const params = { [BROTLI_PARAM_QUALITY]: 6, [BROTLI_PARAM_LGWIN]: 18 };
 
-// The top settings cost twenty times more for a few percent.
-const brotliOptions = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+const encoders = {
+	br: text => promisify(zlib.brotliCompress)(text, { params }),
+	gzip: promisify(zlib.gzip),
+};
+const encodings = Object.keys(encoders);
 
-/** Compresses a text once, for all the times that it will be sent. */
-export async function prepareText(text, headers) {
-	const identity = Buffer.from(text);
-	const bodies = {
-		identity,
-		br: await brotli(identity, brotliOptions),
-		gzip: await gzip(identity),
-	};
+async function encode({ text, headers }, encoding) {
 	return {
-		bodies,
-		size: 2 * identity.length,
+		body: encoding ? await encoders[encoding](text) : Buffer.from(text),
 		headers: {
 			...headers,
+			...(encoding && { 'content-encoding': encoding }),
 			vary: 'accept-encoding',
-			etag: `W/"${hashOf(identity).slice(0, 16)}"`,
+			etag: `W/"${hashOf(text).slice(0, 16)}"`,
 		},
 	};
 }
 
-function encodingFor(accepted = '') {
-	if (/\bbr\b(?!;q=0(?![.\d]))/.test(accepted)) return 'br';
-	return /\bgzip\b(?!;q=0(?![.\d]))/.test(accepted) ? 'gzip' : 'identity';
-}
-
-export function sendText(request, reply, { bodies, headers }) {
-	reply.headers(headers);
-	if (request.headers['if-none-match'] === headers.etag)
-		return reply.code(304).send();
-	const encoding = encodingFor(request.headers['accept-encoding']);
-	if (encoding !== 'identity') reply.header('content-encoding', encoding);
-	return reply.send(bodies[encoding]);
+/**
+ * Returns `sendText(reply, key, make)`. `make()` gives `{text, headers}`, which
+ * are compressed once and kept under `key`.
+ */
+export function createTextSender(maxBytes) {
+	const remember = createMemory(maxBytes, ({ body }) => body.buffer.byteLength);
+	return async function sendText(reply, key, make) {
+		const asked = reply.request.headers;
+		const encoding = negotiate(asked['accept-encoding'], encodings);
+		const { body, headers } = await remember(`${encoding} ${key}`, async () =>
+			encode(await make(), encoding),
+		);
+		reply.headers(headers);
+		return asked['if-none-match'] === headers.etag
+			? reply.code(304).send()
+			: reply.send(body);
+	};
 }

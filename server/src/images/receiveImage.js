@@ -1,11 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { requireBytesWithinLimit } from '@tours/core/imageInspection';
 import { RuleError } from '@tours/core/RuleError';
 import { withAccount } from '../accounts/users.js';
-import { expectBlob, keepBlob } from '../blobs/litter.js';
+import { expectBlob, keepBlob, newBlobName } from '../blobs/litter.js';
 import { withScratch } from '../blobs/scratch.js';
 import { requireOwnRow, setServerFields } from '../records/rows.js';
 import { iso } from '../time.js';
@@ -88,7 +88,7 @@ export async function receiveImage(services, userId, target, stream) {
 		requireMatch(row, upload.key);
 		if (!(await findImage(db, userId, upload.key))) {
 			await requireQuota(db, userId, upload.bytes, settings);
-			upload.blob = `${userId}/images/${randomUUID()}`;
+			upload.blob = newBlobName('images');
 			await expectBlob(services, upload.blob);
 			await blobs.takeIn({ [upload.blob]: file });
 		}

@@ -87,18 +87,18 @@ test('a server killed amid writes loses nothing that it acknowledged', async t =
 
 test('a publish outlives the server that was killed in the middle of it', async t => {
 	const launch = await installationFor(t);
-	const victim = await launch();
-	const peer = hasServices && (await launch());
-	await victim.goPro();
+	const client = await launch();
+	const copies = hasServices ? [client, await launch()] : [client];
+	await client.goPro();
 	const photos = await Promise.all(
 		['red', 'green', 'blue'].map(colour => panorama(colour)),
 	);
-	const { tour } = await seedTour(victim, photos);
-	const { publicSlug } = await victim.ok('POST', publishPath(tour));
-	await untilAtWork(victim);
+	const { tour } = await seedTour(client, photos);
+	const { publicSlug } = await client.ok('POST', publishPath(tour));
+	const victim = await untilAtWork(...copies);
 	await victim.stop('SIGKILL');
 
-	const survivor = peer || (await launch());
+	const survivor = copies.find(copy => copy !== victim) ?? (await launch());
 	const status = await publishOutcome(survivor, tour);
 	assert.deepEqual(
 		[status.publishState, status.publicSlug],

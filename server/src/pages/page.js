@@ -10,6 +10,7 @@ const policy = [
 	`style-src 'sha256-${createHash('sha256').update(style).digest('base64')}'`,
 	// Browsers apply this to the redirect after a form, too.
 	`form-action 'self' ${new URL(signInClient.phoneRedirectUri).protocol}`,
+	"font-src 'self'",
 	"base-uri 'none'",
 ].join('; ');
 

@@ -44,6 +44,20 @@ function userFor(services, { body, ip }) {
 		: checkCredentials(services, body, ip);
 }
 
+// The keyboard's Go presses the first, so it is the one that was just tried.
+function buttons(form, problem) {
+	const actions = [
+		['sign-in', 'Sign in'],
+		['create', 'Create account'],
+	];
+	if (form.action === 'create' && problem.code !== 'email_taken')
+		actions.reverse();
+	return actions.map(
+		([value, label], index) =>
+			markup`<button name="action" value="${value}" class="${index === 0 && 'main'}">${label}</button>`,
+	);
+}
+
 export function addSignInPage(app, services) {
 	addForm(app, services, {
 		url: '/auth/authorize',
@@ -53,8 +67,7 @@ export function addSignInPage(app, services) {
 			<p>Your properties and tours are backed up privately to your account.</p>
 			${emailInput(form, problem)}
 			${passwordInput(problem, { note: 'For a new account, choose at least 8 characters.' })}
-			<button class="main" name="action" value="sign-in">Sign in</button>
-			<button name="action" value="create">Create account</button>
+			${buttons(form, problem)}
 			<a href="/auth/forgot?${new URLSearchParams(request.query)}">Forgot your password?</a>`,
 		async submit(request, reply) {
 			const { code_challenge, redirect_uri, state } = request.query;

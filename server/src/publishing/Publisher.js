@@ -29,6 +29,8 @@ async function work(services, claim) {
 		await publishTour(services, claim);
 		services.log.info({ tourKey }, 'published');
 	} catch (err) {
+		// Whatever withdrew the job may be what made it fail.
+		await claim.renew();
 		if (claim.signal.aborted) return;
 		services.log.warn({ err, tourKey, failures }, 'publishing failed');
 		if (err instanceof RuleError || failures >= MOST_FAILURES) {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { RuleError } from '@tours/core/RuleError';
 import pMap from 'p-map';
-import { expectBlob, keepBlob } from '../blobs/litter.js';
+import { expectBlob, keepBlob, newBlobName } from '../blobs/litter.js';
 import { requireDiskSpace, withScratch } from '../blobs/scratch.js';
 import { describeError } from '../http/errors.js';
 import { findImage } from '../images/imageRows.js';
@@ -67,7 +67,7 @@ async function cutImage(services, claim, { key, name, cuts }) {
 		const placed = cuts.map(cut => ({
 			...cut,
 			folder: path.join(scratch, cut.id),
-			blob: `${ownerId}/cuts/${randomUUID()}`,
+			blob: newBlobName('cuts'),
 		}));
 		await cutOrExplain(services, name, {
 			file,
