@@ -6,4 +6,5 @@ module.exports = async function globalSetup() {
 	buildPages();
 	globalThis.server = await spawnServer();
 	process.env.EXPO_PUBLIC_SERVER_URL = globalThis.server.url;
+	process.env.EXPO_PUBLIC_CAMERA_URL = `${globalThis.server.url}/stand-in/camera`;
 };

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 const MIDDLE_BRIGHTNESS = 0.58;
-const KNEE = 0.55;
+const KNEE = 0.5;
 const WHITE_BALANCE = [0.97, 1, 1.05];
 
 /** Meters like a camera, on the green of the band around the horizon. */
@@ -18,7 +18,7 @@ function exposureOf(light) {
 
 // Straight up to the knee, then a shoulder that keeps the view in the windows.
 const compress = value =>
-	value < KNEE ? value : 1 - (1 - KNEE) * Math.exp((KNEE - value) / (1 - KNEE));
+	value < KNEE ? value : 1 - (1 - KNEE) ** 2 / (1 - 2 * KNEE + value);
 
 /** Exposes a traced shot, and writes it as a JPEG. */
 export async function develop({ key, width, height }, folder, file) {
@@ -29,7 +29,8 @@ export async function develop({ key, width, height }, folder, file) {
 	for (let index = 0; index < light.length; index++) {
 		pixels[index] =
 			255 *
-			compress(light[index] * exposure * WHITE_BALANCE[index % 3]) ** (1 / 2.1);
+			compress(light[index] * exposure * WHITE_BALANCE[index % 3]) **
+				(1 / 2.05);
 	}
 	await sharp(pixels, { raw: { width, height, channels: 3 } })
 		.flip()

@@ -4,6 +4,7 @@ export { ImportScenes } from './ImportScenes/ImportScenes';
 export { MediaCapture } from './MediaCapture/MediaCapture';
 export { MediaOrder } from './MediaOrder/MediaOrder';
 export { MediaViewer } from './MediaViewer/MediaViewer';
+export { OscCamera } from './OscCamera/OscCamera';
 export { Paywall } from './Paywall/Paywall';
 export { PhotoPack } from './PhotoPack/PhotoPack';
 export { PresetEditor } from './PresetEditor/PresetEditor';

@@ -16,6 +16,7 @@ import { announceLiveState } from '../publishing/publications.js';
 import { publishRoutes } from '../publishing/routes.js';
 import { purchaseRoutes } from '../purchases/routes.js';
 import { recordRoutes } from '../records/routes.js';
+import { standInCameraRoutes } from '../standInCamera/routes.js';
 import { notFound, prepareErrorReply } from './errors.js';
 
 const browserApp = fileURLToPath(new URL('../../../app/dist', import.meta.url));
@@ -94,6 +95,9 @@ export function addRoutes(app, services) {
 
 	app.register(privateRoutes, { services });
 	app.register(hostingRoutes, { services });
+	if (services.settings.isLocal) {
+		app.register(standInCameraRoutes, { prefix: '/stand-in/camera' });
+	}
 	if (services.settings.isLocal && existsSync(browserApp)) {
 		app.register(fastifyStatic, { root: browserApp });
 	}

@@ -3,6 +3,7 @@ export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as importing } from './importing.json';
 export { default as media } from './media.json';
+export { default as osc } from './osc.json';
 export { default as panorama } from './panorama.json';
 export { default as paywall } from './paywall.json';
 export { default as properties } from './properties.json';
