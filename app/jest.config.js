@@ -20,12 +20,14 @@ const untranspiled = [
 
 module.exports = {
 	...preset,
-	displayName: undefined,
+	displayName: 'app',
 	watchPlugins: undefined,
 	roots: ['<rootDir>/src', '<rootDir>/__mocks__'],
 	testMatch: ['**/*.test.js'],
 	testEnvironment: '<rootDir>/testing/environment.js',
 	testTimeout: 120_000,
+	// React Query keeps its cache timers running for minutes.
+	forceExit: true,
 	globalSetup: '<rootDir>/testing/globalSetup.js',
 	globalTeardown: '<rootDir>/testing/globalTeardown.js',
 	setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],

@@ -5,7 +5,7 @@ export async function openAuthSessionAsync(url, redirectUri) {
 	if (!signInSheet.fields) return { type: 'cancel' };
 	const reply = await fetch(url, {
 		method: 'POST',
-		body: new globalThis.node.URLSearchParams(signInSheet.fields),
+		body: new URLSearchParams(signInSheet.fields),
 		redirect: 'manual',
 	});
 	const location = reply.headers.get('location');

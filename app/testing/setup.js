@@ -4,7 +4,8 @@ import { phoneNetwork } from './phoneNetwork';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-globalThis.fetch = phoneNetwork.fetch;
+// Node's `fetch` does not know Expo's URLSearchParams as a body.
+Object.assign(globalThis, globalThis.node, { fetch: phoneNetwork.fetch });
 
 jest.mock(
 	'react-native-safe-area-context',
@@ -31,4 +32,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const reportError = console.error;
 console.error = (message, ...rest) => {
 	if (!/not wrapped in act/.test(message)) reportError(message, ...rest);
+};
+
+// React Navigation's stack imports the deprecated InteractionManager.
+const reportWarning = console.warn;
+console.warn = (message, ...rest) => {
+	if (!/^InteractionManager/.test(message)) reportWarning(message, ...rest);
 };
