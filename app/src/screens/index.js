@@ -16,6 +16,8 @@ export { PropertyMedia } from './PropertyMedia/PropertyMedia';
 export { Sample } from './Sample/Sample';
 export { SceneReview } from './SceneReview/SceneReview';
 export { SignIn } from './SignIn/SignIn';
+export { SuggestLinks } from './SuggestLinks/SuggestLinks';
+export { SuggestionReview } from './SuggestionReview/SuggestionReview';
 export { TourCheck } from './TourCheck/TourCheck';
 export { TourEditor } from './TourEditor/TourEditor';
 export { TourSettings } from './TourSettings/TourSettings';

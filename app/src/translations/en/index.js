@@ -2,6 +2,7 @@ export { default as builder } from './builder.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as importing } from './importing.json';
+export { default as links } from './links.json';
 export { default as media } from './media.json';
 export { default as osc } from './osc.json';
 export { default as panorama } from './panorama.json';

@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/components/atoms';
+import { Page } from '@/components/template';
+import {
+	acceptSuggestions,
+	dismissSuggestion,
+} from '@/editing/suggestionCommands';
+import { tourScreen } from '@/editing/tourScreen';
+import { useLeaveWith } from '@/editing/useLeaveWith';
+import { useLinks } from '@/editing/useLinks';
+import { Doorway } from './Doorway';
+
+/** One suggestion after another in 360°, from `suggestionId` on, until none is left. */
+export const SuggestionReview = tourScreen(function SuggestionReview({
+	tour,
+	route,
+}) {
+	const { t } = useTranslation('links');
+	const links = useLinks(tour);
+	const { suggestions } = links;
+	// An answered suggestion leaves the list, and the next takes its place.
+	const [place, setPlace] = useState(() =>
+		Math.max(
+			0,
+			suggestions.findIndex(({ id }) => id === route.params.suggestionId),
+		),
+	);
+	const count = suggestions.length;
+	const index = place < count ? place : 0;
+	const suggestion = suggestions[index];
+	useLeaveWith(suggestion);
+	if (!suggestion) return null;
+
+	return (
+		<Page
+			title={t('review.title')}
+			subtitle={t('review.position', { position: index + 1, count })}
+			headerActions={
+				count > 1 && (
+					<IconButton
+						icon={ChevronRight}
+						label={t('review.next')}
+						onPress={() => setPlace(index + 1)}
+					/>
+				)
+			}
+			actions={
+				<>
+					<Button
+						grow
+						title={t('dismiss')}
+						onPress={() => dismissSuggestion(tour, suggestion)}
+					/>
+					<Button
+						grow
+						tone="action"
+						title={t('accept')}
+						onPress={() => acceptSuggestions(tour, [suggestion])}
+					/>
+				</>
+			}
+		>
+			<Doorway {...{ tour, links, suggestion }} />
+		</Page>
+	);
+});

@@ -1,0 +1,75 @@
+// What the pictures say of each pair of scenes, once the whole tour has had its say.
+import { toAngles, unrotate } from '@tours/core/sphere';
+import { poseGap } from './angles.js';
+import { AGREEMENT, agrees, placeScenes, poseBetween } from './placement.js';
+
+const CONFIDENT_ODDS = 0;
+const NEXT_IN_ORDER = 1;
+const RIVAL_GAP = 0.45;
+
+/** The log-odds of a pose against its clear rivals, and against no shared view. */
+function oddsOf(pose, poses) {
+	const rivals = poses.filter(other => poseGap(other, pose) > RIVAL_GAP);
+	const top = Math.max(0, ...rivals.map(rival => rival.evidence));
+	const total = rivals.reduce(
+		(sum, { evidence }) => sum + Math.exp(evidence - top),
+		Math.exp(-top),
+	);
+	return pose.evidence - top - Math.log(total);
+}
+
+function judgePair({ a, b, poses }, places, join) {
+	if (join) return { pose: join.pose, odds: join.odds };
+	if (places[a].group !== places[b].group) {
+		return {
+			pose: poses[0],
+			odds: poses[0]
+				? Math.min(CONFIDENT_ODDS, oddsOf(poses[0], poses))
+				: -Infinity,
+		};
+	}
+	const planned = poseBetween(places[a], places[b]);
+	const pose = poses.find(own => agrees(own, planned));
+	const odds = pose ? pose.evidence + AGREEMENT : -Infinity;
+	return { pose: odds > -2 ? pose : planned, odds };
+}
+
+/** A hotspot sits at about waist height where the other camera stood. */
+function pointAt(frame, yaw, distance) {
+	const dip = Math.min(0.45, Math.max(0.1, 0.4 / distance));
+	return toAngles(unrotate(frame, [Math.sin(yaw), -dip, Math.cos(yaw)]));
+}
+
+/**
+ * A best guess for each pair: `{a, b, pointA, pointB, distance, odds, confident}`,
+ * where `pointA` is where scene `a` sees scene `b`, in its image's frame.
+ * `frames` are the scenes' room frames, in the tour's order.
+ */
+export function findSightings(frames, solvedPairs) {
+	const pairs = solvedPairs.map(({ a, b, poses }) => {
+		const bonus = Math.abs(a - b) === 1 ? NEXT_IN_ORDER : 0;
+		return {
+			a,
+			b,
+			poses: poses.map(pose => ({ ...pose, evidence: pose.evidence + bonus })),
+		};
+	});
+	const { places, joins } = placeScenes(frames.length, pairs, CONFIDENT_ODDS);
+	const joinOf = new Map(joins.map(join => [join.pair, join]));
+	return pairs.flatMap(pair => {
+		const { a, b } = pair;
+		const { pose, odds } = judgePair(pair, places, joinOf.get(pair));
+		if (!pose) return [];
+		const { direction, heading, distance } = pose;
+		return {
+			a,
+			b,
+			pointA: pointAt(frames[a], direction, distance),
+			pointB: pointAt(frames[b], direction + heading + Math.PI, distance),
+			distance,
+			consecutive: Math.abs(a - b) === 1,
+			odds: Math.max(-20, odds),
+			confident: odds > CONFIDENT_ODDS,
+		};
+	});
+}
