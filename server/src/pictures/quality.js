@@ -1,3 +1,6 @@
+export const AVIF = { tune: 'psnr', chromaSubsampling: '4:2:0' };
+export const INLINE_WEBP = { quality: 35, effort: 6 };
+
 const BLOCK = 32;
 const STEP = 2;
 // Indoors, most blocks are bare wall; the eye judges by the few with detail.

@@ -1,11 +1,16 @@
 import { SEED, tileName, WHOLE } from '@tours/viewer/sources/cutLayout';
 import { tileBounds } from '@tours/viewer/sources/grid';
 import { fitsInMemory, fromPixels, resized } from './photo.js';
+import { AVIF, INLINE_WEBP, qualityFor } from './quality.js';
 
-const TILE_WEBP = { quality: 85, effort: 0 };
+const TILE_WEBP = { quality: 88, effort: 2, preset: 'drawing' };
 const WHOLE_WEBP = { quality: 60, effort: 2 };
-export const INLINE_WEBP = { quality: 35, effort: 6 };
-const ROWS_A_BAND = 3;
+
+// Judged over the whole photo, bare floor and ceiling ask for more than is needed.
+const TILE_SAVING = 7;
+const ROWS_A_BAND = 5;
+// Undoes, on average, the softening that a texture's bilinear filter will add.
+const CRISP = { width: 3, height: 3, kernel: [0, -1, 0, -1, 16, -1, 0, -1, 0] };
 
 /** Copies a rectangle, whose columns may run over the ±180° seam. */
 function crop({ data, width }, [left, top, right, bottom]) {
@@ -34,7 +39,7 @@ async function cutRows(level, [from, to], pixels, offset, write) {
 			const tile = crop(pixels, [left, top - offset, right, bottom - offset]);
 			await write(
 				tileName(level, column, row),
-				fromPixels(tile).webp(TILE_WEBP),
+				fromPixels(tile).convolve(CRISP).toFormat(level.format, level.options),
 			);
 		}
 	}
@@ -52,7 +57,16 @@ async function cutInBands(photo, level, write) {
 
 export async function cutTiles(photo, levels, write) {
 	let { pixels } = photo;
-	for (const level of levels.toReversed()) {
+	const avif = {
+		...AVIF,
+		effort: 0,
+		quality: qualityFor(pixels) - TILE_SAVING,
+	};
+	const withOptions = level => ({
+		...level,
+		options: level.format === 'avif' ? avif : TILE_WEBP,
+	});
+	for (const level of levels.map(withOptions).reverse()) {
 		if (!fitsInMemory(level)) {
 			await cutInBands(photo, level, write);
 			continue;

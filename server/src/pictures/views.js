@@ -2,10 +2,8 @@ import { CARD, PANELS, POSTER } from '@tours/viewer/sources/cutLayout';
 import { OPENING } from '@tours/viewer/stage/camera';
 import { fromPixels, resized } from './photo.js';
 import { project } from './project.js';
-import { qualityFor } from './quality.js';
-import { INLINE_WEBP } from './tiles.js';
+import { AVIF, INLINE_WEBP, qualityFor } from './quality.js';
 
-const PANEL_AVIF = { effort: 1, tune: 'psnr', chromaSubsampling: '4:2:0' };
 const CARD_JPEG = { quality: 82 };
 
 /** Projects at a larger size and shrinks, so that fine detail does not alias. */
@@ -28,7 +26,7 @@ export async function cutView({ pixels }, pose, write) {
 		const quality = Math.min(own, (middleQuality ??= own));
 		await write(
 			panel.name,
-			fromPixels(picture).avif({ ...PANEL_AVIF, quality }),
+			fromPixels(picture).avif({ ...AVIF, effort: 1, quality }),
 		);
 	}
 	const poster = await shrunkView(pixels, pose, POSTER, OPENING.y, 4);

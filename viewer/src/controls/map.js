@@ -4,7 +4,7 @@ import { floorsOf } from './rooms.js';
 import { words } from './words.js';
 
 // A floor with many rooms gets a larger map, which scrolls.
-const POINTS_A_PIN = 64;
+const POINTS_A_PIN = 80;
 const CONE = 46;
 
 const percent = share => `${share * 100}%`;

@@ -8,7 +8,7 @@ import { words } from './words.js';
 const LOOK_MS = 7000;
 const DEGREES_A_SECOND = 14;
 const TO_DOOR_MS = 1400;
-const HAS_PICTURE = ['soft', 'sharp', 'absent', 'flat'];
+const NOT_THERE_YET = ['waiting', 'failed', 'stepping'];
 
 /** Looks round each room and walks on, until the last or the first touch. */
 export function playButton(stage) {
@@ -54,7 +54,7 @@ export function playButton(stage) {
 			// A tab in the background gets no frames, and must not skip a room.
 			const elapsed = Math.min(now - last, 1000);
 			last = now;
-			if (!HAS_PICTURE.includes(stage.element.dataset.status)) return true;
+			if (NOT_THERE_YET.includes(stage.element.dataset.status)) return true;
 			left -= elapsed;
 			if (!prefersStillness()) {
 				stage.look({

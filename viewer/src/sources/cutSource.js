@@ -44,17 +44,19 @@ export function createCutSource(base, seed) {
 				isSpare: each !== here || from >= camera.x,
 			})),
 		);
-		// A browser without AVIF fails on the panels, and takes tiles instead.
+		// Where a picture fails, as AVIF does in an old browser, the next best is fetched.
 		const isCovered = here && suitsViews && !panels.some(hasFailed);
-		const tiles = levelsUpTo(levelsOf(scene.width), density)
-			.reverse()
-			.flatMap((level, index) =>
-				visibleTiles(level, camera).map(([column, row]) => ({
-					...file(scene.cut, tileName(level, column, row)),
-					...tilePlace(level, column, row),
-					isSpare: isCovered || index > 0,
-				})),
-			);
+		const tiles = [];
+		let isSpare = isCovered;
+		for (const level of levelsUpTo(levelsOf(scene.width), density).reverse()) {
+			const ofLevel = visibleTiles(level, camera).map(([column, row]) => ({
+				...file(scene.cut, tileName(level, column, row)),
+				...tilePlace(level, column, row),
+				isSpare,
+			}));
+			tiles.push(...ofLevel);
+			isSpare ||= !ofLevel.some(hasFailed);
+		}
 		const isSeeded = scene.cut === seed.cut;
 		const { key, load } = file(scene.cut, WHOLE.name);
 		return [

@@ -46,7 +46,7 @@ export function createStage(element, source) {
 		fov: view?.fov ?? openingFov(screen),
 	});
 
-	/** What may be needed next: the rooms next door, then the rest of this. */
+	/** What may be needed next: this room roughly, those next door, this in full. */
 	function lookAhead() {
 		const { scene, view, camera } = stage;
 		const offCentre = hotspot => Math.hypot(...camera.positionOf(hotspot));
@@ -62,7 +62,8 @@ export function createStage(element, source) {
 			needed(patchesOf(cameraOf(scene, { ...view, yaw: view.yaw + turn }))),
 		);
 		const once = patches => [...new Map(patches.map(p => [p.key, p])).values()];
-		return [once(arrivals), once(around)];
+		const whole = patchesOf(camera).filter(patch => patch.isWhole);
+		return [whole, once(arrivals), once(around)];
 	}
 
 	function planAhead() {
@@ -114,7 +115,9 @@ export function createStage(element, source) {
 		if (!patches.length) return 'absent';
 		if (!canShow)
 			return missing.some(textures.hasFailed) ? 'failed' : 'waiting';
-		return leaving ? 'stepping' : missing.length ? 'soft' : 'sharp';
+		if (leaving) return 'stepping';
+		if (!missing.length) return 'sharp';
+		return missing.every(textures.hasFailed) ? 'patchy' : 'soft';
 	}
 
 	function frame() {
