@@ -32,8 +32,11 @@ function sqliteDialect(file) {
 		max: 300,
 		memoMethod: sql => database.prepare(sql),
 	});
+	// On a full disk SQLite has rolled back already, and Kysely's own attempt
+	// would fail with an error that hides the cause.
+	const isNeedless = sql => sql === 'rollback' && !database.inTransaction;
 	const reusing = {
-		prepare: sql => statements.memo(sql),
+		prepare: sql => statements.memo(isNeedless(sql) ? 'select 1' : sql),
 		close: () => database.close(),
 	};
 	return Object.assign(new SqliteDialect({ database: reusing }), {

@@ -45,11 +45,12 @@ async function settleImages(account) {
 
 /** Removes the images that nothing has shown for 30 days. */
 export async function removeUnusedImages(services) {
-	const owners = await overdue(services.db, services.now())
+	// With DISTINCT, SQLite would read every image instead of the overdue ones.
+	const images = await overdue(services.db, services.now())
 		.select('ownerId')
-		.distinct()
+
 		.execute();
-	for (const { ownerId } of owners) {
+	for (const ownerId of new Set(images.map(image => image.ownerId))) {
 		await withAccount(services, ownerId, settleImages);
 	}
 }
