@@ -8,7 +8,6 @@ const state = () => ({
 
 export default {
 	configure() {},
-	refresh: async () => state(),
 	// As in the library, a new listener hears the current state at once.
 	addEventListener(listener) {
 		listener(state());

@@ -1,4 +1,6 @@
+export { Account } from './Account/Account';
 export { BatchReview } from './BatchReview/BatchReview';
+export { ContactDetails } from './ContactDetails/ContactDetails';
 export { HotspotEditor } from './HotspotEditor/HotspotEditor';
 export { ImportScenes } from './ImportScenes/ImportScenes';
 export { MediaCapture } from './MediaCapture/MediaCapture';
@@ -13,6 +15,7 @@ export { Properties } from './Properties/Properties';
 export { PropertyDetail } from './PropertyDetail/PropertyDetail';
 export { PropertyEditor } from './PropertyEditor/PropertyEditor';
 export { PropertyMedia } from './PropertyMedia/PropertyMedia';
+export { Publish } from './Publish/Publish';
 export { Sample } from './Sample/Sample';
 export { SceneReview } from './SceneReview/SceneReview';
 export { SignIn } from './SignIn/SignIn';

@@ -25,6 +25,3 @@ export function watchNetwork() {
 		return () => subscription.remove();
 	});
 }
-
-/** Checks now, where the periodic check may be a minute old. */
-export const recheckNetwork = () => NetInfo.refresh();

@@ -13,6 +13,7 @@ import {
 	takeLaunchRedirect,
 } from '@/services/signInSheet';
 import { openVault } from '@/services/vault';
+import { PublishQueueStore } from './PublishQueueStore';
 import { Session } from './Session';
 import { SyncStore } from './SyncStore';
 import { Workspace } from './Workspace';
@@ -98,6 +99,7 @@ export class AccountStore {
 		});
 		const workspace = await Workspace.open(session);
 		await workspace.store(SyncStore).start();
+		await workspace.store(PublishQueueStore).start();
 		this.show({ workspace, nextRoute, error: null });
 	}
 

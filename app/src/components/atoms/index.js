@@ -8,6 +8,7 @@ export { IconButton } from './IconButton/IconButton';
 export { ImagingHost } from './ImagingHost/ImagingHost';
 export { Pager } from './Pager/Pager';
 export { ProgressBar } from './ProgressBar/ProgressBar';
+export { QrCode } from './QrCode/QrCode';
 export { Slider } from './Slider/Slider';
 export { Spinner } from './Spinner/Spinner';
 export { Switch } from './Switch/Switch';

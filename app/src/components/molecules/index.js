@@ -7,6 +7,7 @@ export { DownloadNotice } from './DownloadNotice/DownloadNotice';
 export { EditedPanorama } from './EditedPanorama/EditedPanorama';
 export { EmptyState } from './EmptyState/EmptyState';
 export { FormField } from './FormField/FormField';
+export { GraceNotice } from './GraceNotice/GraceNotice';
 export { HandOverProgress } from './HandOverProgress/HandOverProgress';
 export { LeftoverMedia } from './LeftoverMedia/LeftoverMedia';
 export { Levelling } from './Levelling/Levelling';

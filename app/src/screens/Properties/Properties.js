@@ -8,7 +8,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Field, IconButton, Spinner } from '@/components/atoms';
-import { EmptyState, SyncNotice } from '@/components/molecules';
+import {
+	EmptyState,
+	GraceNotice,
+	LeftoverMedia,
+	SyncNotice,
+} from '@/components/molecules';
 import { Page } from '@/components/template';
 import { messageOf } from '@/services/dialogs';
 import { useStore } from '@/store';
@@ -82,6 +87,8 @@ export const Properties = observer(function Properties({ navigation }) {
 			}
 		>
 			<SyncNotice />
+			<GraceNotice />
+			<LeftoverMedia />
 			{properties.all.length > 0 && (
 				<Field
 					hideLabel

@@ -1,3 +1,4 @@
+export { default as account } from './account.json';
 export { default as builder } from './builder.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
@@ -8,6 +9,7 @@ export { default as osc } from './osc.json';
 export { default as panorama } from './panorama.json';
 export { default as paywall } from './paywall.json';
 export { default as properties } from './properties.json';
+export { default as publish } from './publish.json';
 export { default as sample } from './sample.json';
 export { default as sync } from './sync.json';
 export { default as welcome } from './welcome.json';

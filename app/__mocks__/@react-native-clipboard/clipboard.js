@@ -1,0 +1,6 @@
+let content = '';
+
+export default {
+	setString: text => void (content = text),
+	getString: async () => content,
+};
