@@ -1,6 +1,7 @@
 export { Account } from './Account/Account';
 export { BatchReview } from './BatchReview/BatchReview';
 export { ContactDetails } from './ContactDetails/ContactDetails';
+export { ExportZip } from './ExportZip/ExportZip';
 export { HotspotEditor } from './HotspotEditor/HotspotEditor';
 export { ImportScenes } from './ImportScenes/ImportScenes';
 export { MediaCapture } from './MediaCapture/MediaCapture';

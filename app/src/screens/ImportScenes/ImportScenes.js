@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ export const ImportScenes = observer(function ImportScenes({
 	const newRun = () => new ImportRun(imports, params);
 	const [run, setRun] = useState(newRun);
 	const { stage, files, added, refusals, doneCount, isCancelled } = run;
+	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
 	const review = useCallback(() => {
 		const screen = run.added.length > 1 ? 'BatchReview' : 'SceneReview';
