@@ -57,13 +57,20 @@ export class LinkStore {
 			const key = imageKeyOf('scene', scene);
 			if (!images.has(key)) return [];
 			const picture = images.viewPath(key);
-			return { id: scene.id, key, picture, stem: picture, tilt: tiltOf(scene) };
+			return {
+				id: scene.id,
+				floorId: scene.floorId,
+				key,
+				picture,
+				stem: picture,
+				tilt: tiltOf(scene),
+			};
 		});
 	}
 
 	/** Changes when, and only when, the result would. */
 	get input() {
-		return `:${this.scenes.map(({ id, key }) => id + key)}`;
+		return `:${this.scenes.map(({ id, floorId, key }) => id + floorId + key)}`;
 	}
 
 	get isCurrent() {

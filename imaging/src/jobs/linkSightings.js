@@ -1,5 +1,5 @@
 import { findSightings } from '../links/sightings.js';
 
-export default async function linkSightings({ frames, pairs }) {
-	return findSightings(frames, pairs);
+export default async function linkSightings({ rooms, pairs }) {
+	return findSightings(rooms, pairs);
 }

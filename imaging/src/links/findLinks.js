@@ -58,8 +58,11 @@ async function sightAll(scenes, kept, run) {
 			poses,
 		}))
 		.filter(({ a, b }) => a !== undefined && b !== undefined);
-	const frames = scenes.map(({ key }) => kept.frames.get(key));
-	const sightings = await run('linkSightings', { frames, pairs });
+	const rooms = scenes.map(({ key, floorId }) => ({
+		frame: kept.frames.get(key),
+		floorId,
+	}));
+	const sightings = await run('linkSightings', { rooms, pairs });
 	return sightings.map(found => ({
 		...found,
 		a: scenes[found.a].id,
@@ -69,7 +72,7 @@ async function sightAll(scenes, kept, run) {
 
 /**
  * The sightings (see findSightings) between `scenes`, with their ids as `a` and `b`.
- * A scene is `{id, key, picture, stem, tilt?}`: `key` names its photo, and its
+ * A scene is `{id, key, picture, stem, floorId?, tilt?}`: `key` names its photo, and its
  * files are written beside `stem`. `run(name, input)` runs a job. What `kept`
  * (a KeptWork) holds is not done again, so a new room costs only that room.
  */

@@ -5,6 +5,8 @@ import { AGREEMENT, agrees, placeScenes, poseBetween } from './placement.js';
 
 const CONFIDENT_ODDS = 0;
 const NEXT_IN_ORDER = 1;
+// A pose has both cameras at about one height, which two floors rarely allow.
+const OTHER_FLOOR = -15;
 const RIVAL_GAP = 0.45;
 
 /** The log-odds of a pose against its clear rivals, and against no shared view. */
@@ -43,18 +45,20 @@ function pointAt(frame, yaw, distance) {
 /**
  * A best guess for each pair: `{a, b, pointA, pointB, distance, odds, confident}`,
  * where `pointA` is where scene `a` sees scene `b`, in its image's frame.
- * `frames` are the scenes' room frames, in the tour's order.
+ * `rooms` are the scenes' `{frame, floorId}`, in the tour's order.
  */
-export function findSightings(frames, solvedPairs) {
+export function findSightings(rooms, solvedPairs) {
 	const pairs = solvedPairs.map(({ a, b, poses }) => {
-		const bonus = Math.abs(a - b) === 1 ? NEXT_IN_ORDER : 0;
+		const bonus =
+			(Math.abs(a - b) === 1 ? NEXT_IN_ORDER : 0) +
+			(rooms[a].floorId === rooms[b].floorId ? 0 : OTHER_FLOOR);
 		return {
 			a,
 			b,
 			poses: poses.map(pose => ({ ...pose, evidence: pose.evidence + bonus })),
 		};
 	});
-	const { places, joins } = placeScenes(frames.length, pairs, CONFIDENT_ODDS);
+	const { places, joins } = placeScenes(rooms.length, pairs, CONFIDENT_ODDS);
 	const joinOf = new Map(joins.map(join => [join.pair, join]));
 	return pairs.flatMap(pair => {
 		const { a, b } = pair;
@@ -64,8 +68,8 @@ export function findSightings(frames, solvedPairs) {
 		return {
 			a,
 			b,
-			pointA: pointAt(frames[a], direction, distance),
-			pointB: pointAt(frames[b], direction + heading + Math.PI, distance),
+			pointA: pointAt(rooms[a].frame, direction, distance),
+			pointB: pointAt(rooms[b].frame, direction + heading + Math.PI, distance),
 			distance,
 			consecutive: Math.abs(a - b) === 1,
 			odds: Math.max(-20, odds),

@@ -53,7 +53,10 @@ export const Findings = observer(function Findings({
 	const count = suggestions.length;
 	const summary =
 		count > 0
-			? { title: t('found', { count }), hint: t('foundHint') }
+			? {
+					title: t('found', { count }),
+					hint: t('foundHint', { count: unplaced.length }),
+				}
 			: {
 					title: t(
 						sightings.length > 0 || unplaced.length === 0
@@ -80,12 +83,14 @@ export const Findings = observer(function Findings({
 			<SuggestionRow {...{ tour, suggestion }} onPress={() => review(id)} />
 		),
 		unplaced: ({ id, scene }) => (
-			<Row
-				title={scene.name}
-				detail={t(studied.has(id) ? 'linkByHand' : 'notDownloaded')}
-				leading={<SceneThumbnail scene={scene} style={styles.thumbnail} />}
-				onPress={() => edit(id)}
-			/>
+			<View style={styles.unplaced}>
+				<Row
+					title={scene.name}
+					detail={t(studied.has(id) ? 'linkByHand' : 'notDownloaded')}
+					leading={<SceneThumbnail scene={scene} style={styles.thumbnail} />}
+					onPress={() => edit(id)}
+				/>
+			</View>
 		),
 	};
 

@@ -33,6 +33,7 @@ export const styles = StyleSheet.create({
 	room: { flex: 1, maxWidth: 160 },
 	picture: { width: '100%', aspectRatio: 2 },
 	name: { fontWeight: '700' },
+	unplaced: { paddingHorizontal: space.l },
 	thumbnail: { width: 96, height: 48 },
 	tip: { margin: space.l },
 });

@@ -35,11 +35,6 @@ export const Doorway = observer(function Doorway({ tour, links, suggestion }) {
 
 	return (
 		<>
-			<Tabs
-				tabs={[a, b].map(end => ({ key: end.sceneId, title: nameOf(end) }))}
-				selectedKey={sceneId}
-				onSelect={key => setTurnedRound(key === b.sceneId ? id : null)}
-			/>
 			<EditedPanorama
 				{...{ tour, sceneId, patch }}
 				view={arrival.view}
@@ -47,6 +42,11 @@ export const Doorway = observer(function Doorway({ tour, links, suggestion }) {
 				onMarkerMove={({ kind, ...point }) => kind === 'hotspot' && move(point)}
 			/>
 			<Notice text={t('review.hint', { name: nameOf(there) })} />
+			<Tabs
+				tabs={[a, b].map(end => ({ key: end.sceneId, title: nameOf(end) }))}
+				selectedKey={sceneId}
+				onSelect={key => setTurnedRound(key === b.sceneId ? id : null)}
+			/>
 		</>
 	);
 });

@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { imageKeyOf } from '@tours/core/records';
+import { deleteImage } from '@/database/images';
+import { LinkStore } from '@/store/LinkStore';
+import { TourStore } from '@/store/TourStore';
+import { seedTour } from '../../../../server/testing/records';
+import {
+	launchApp,
+	openTour,
+	press,
+	renderApp,
+} from '../../../testing/renderApp';
+import { extraJobs, webPage } from '../../../testing/webPages';
+
+const photos = ['living-room', 'dining-room', 'kitchen'].map(name =>
+	readFileSync(require.resolve(`../../../assets/sample/${name}.jpg`)),
+);
+const patiently = { timeout: 100_000 };
+const heading = name => screen.findByRole('heading', { name }, patiently);
+const jobsRun = () =>
+	webPage('imaging')
+		.received.map(text => JSON.parse(text).name)
+		.filter(Boolean);
+
+test('a search can fail or be cancelled, and its work and answers are kept', async () => {
+	extraJobs.linkPoses = () => new Promise(() => {});
+	const { seeded, workspace } = await renderApp({
+		seed: api => seedTour(api, photos),
+	});
+	await openTour(seeded);
+	await press(/^Suggest links/);
+	await screen.findByText(/doors open, lights on/);
+	await press('Cancel');
+	await screen.findByText(/^Stopped/);
+
+	extraJobs.linkPoses = () => Promise.reject(new Error('No room on the disk.'));
+	await press('Continue');
+	await screen.findByRole('button', { name: 'Retry' }, patiently);
+	delete extraJobs.linkPoses;
+	await press('Retry');
+	await heading('2 doorways found');
+
+	const tour = workspace.store(TourStore, seeded.tour.id);
+	const links = workspace.store(LinkStore, seeded.tour.id);
+	const [{ a, b }] = links.suggestions;
+	expect(tour.contents.hotspots).toEqual([]);
+	expect(links.rankTargets(a.sceneId, a)[0]).toBe(b.sceneId);
+	expect(links.wayBack(a.sceneId, b.sceneId, a)).toEqual({
+		yaw: b.yaw,
+		pitch: b.pitch,
+	});
+	expect(links.wayBack(a.sceneId, b.sceneId, { yaw: a.yaw + 180 })).toBeNull();
+
+	await press('Accept all 2');
+	await heading('Nothing more to suggest');
+	expect(tour.contents.hotspots).toHaveLength(4);
+	await act(() => tour.undo());
+	fireEvent.press(
+		(await screen.findAllByRole('button', { name: /^Look at/ }))[0],
+	);
+	await press('Dismiss');
+	await screen.findByText('1 of 1');
+
+	screen.unmount();
+	const relaunched = (await launchApp()).workspace;
+	await openTour(seeded);
+	await press(/^Suggest links/);
+	await heading('1 doorway found');
+	await heading('Could not place');
+	expect(jobsRun()).toEqual(['linkSightings']);
+
+	const { database } = relaunched;
+	await deleteImage(database, imageKeyOf('scene', seeded.scenes[0]));
+	expect(await database.all('SELECT * FROM link_scenes')).toHaveLength(2);
+	expect(await database.all('SELECT * FROM link_pairs')).toHaveLength(1);
+});

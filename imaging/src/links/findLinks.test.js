@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { imageToLevel, levelToImage, wrapYaw } from '@tours/core/sphere';
+import sharp from 'sharp';
+import { nodeIo } from '../../testing/nodeIo.js';
+import { bearingsAlong, bearingsOf } from './aiming.js';
+import { findLinks, KeptWork } from './findLinks.js';
+import { chooseSuggestions } from './suggestions.js';
+import {
+	hotspots,
+	roomNamed,
+	rooms,
+	trueHotspot,
+} from './testing/sampleHome.js';
+
+const folder = await mkdtemp(join(tmpdir(), 'links-'));
+after(() => rm(folder, { recursive: true }));
+
+const kept = new KeptWork();
+const sceneOf = ({ id, floorId, picture }, key = id) => ({
+	id,
+	floorId,
+	key,
+	picture,
+	stem: join(folder, key),
+});
+const home = rooms.map(room => sceneOf(room));
+const [living, dining] = ['Living room', 'Dining room'].map(name =>
+	sceneOf(roomNamed(name)),
+);
+const floorOf = id => rooms.find(room => room.id === id).floorId;
+const doors = hotspots.filter(
+	link => floorOf(link.sceneId) === floorOf(link.targetSceneId),
+);
+const degreesOff = (point, truth) => Math.abs(wrapYaw(point.yaw - truth.yaw));
+
+async function find(scenes) {
+	const [jobs, progress] = [[], []];
+	const run = async (name, input) => {
+		jobs.push({ name, input });
+		return (await import(`../jobs/${name}.js`)).default(input, nodeIo());
+	};
+	const onProgress = fraction => progress.push(fraction);
+	const sightings = await findLinks(scenes, { kept, run, onProgress });
+	return { sightings, jobs, progress };
+}
+
+test('the sample home links itself', async () => {
+	const { sightings, progress } = await find(home);
+	assert.deepEqual(
+		progress,
+		progress.toSorted((a, b) => a - b),
+	);
+	assert.ok(progress[0] === 0 && progress.at(-1) < 1);
+
+	const bearings = bearingsOf(sightings);
+	for (const door of doors) {
+		const found = bearingsAlong(bearings, door.sceneId, door).find(
+			({ targetSceneId }) => targetSceneId === door.targetSceneId,
+		);
+		assert.ok(found, `nothing is seen through hotspot ${door.id}`);
+		assert.ok(degreesOff(found, door) < 10);
+	}
+
+	const suggested = chooseSuggestions(sightings);
+	assert.ok(suggested.length >= 6);
+	for (const { a, b } of suggested) assert.ok(trueHotspot(a, b));
+});
+
+test('a room added anywhere costs only that room', async () => {
+	await find(home);
+	const picture = join(folder, 'blank.jpg');
+	const create = { width: 2000, height: 1000, channels: 3, background: '#999' };
+	await sharp({ create }).toFile(picture);
+	const blank = sceneOf({ id: 'blank', picture });
+
+	const { jobs, sightings } = await find(home.toSpliced(2, 0, blank));
+	assert.deepEqual(
+		jobs.map(({ name }) => name),
+		['linkFeatures', 'linkPoses', 'linkSightings'],
+	);
+	assert.equal(jobs[1].input.others.length, home.length);
+	assert.ok(!bearingsOf(sightings).some(({ sceneId }) => sceneId === 'blank'));
+});
+
+test('a damaged or repeated photo is left out, and the rest are linked', async () => {
+	const picture = join(folder, 'damaged.jpg');
+	await writeFile(picture, 'not a photo');
+	const scenes = [
+		living,
+		sceneOf({ id: 'damaged', picture }),
+		dining,
+		{ ...dining, id: 'twin' },
+	];
+	const { sightings } = await find(scenes);
+	assert.deepEqual(
+		sightings.map(({ a, b, confident }) => [a, b, confident]),
+		[[living.id, dining.id, true]],
+	);
+});
+
+test('a dark photo from a tilted camera is placed in its own frame', async () => {
+	const tilt = { pitch: 9, roll: -12 };
+	const [width, height] = [2048, 1024];
+	const level = await nodeIo().readPixels(dining.picture, { width, height });
+	const data = new Uint8ClampedArray(level.data.length).fill(255);
+	for (let i = 0; i < width * height; i++) {
+		const point = {
+			yaw: (((i % width) + 0.5) / width - 0.5) * 360,
+			pitch: (0.5 - (Math.floor(i / width) + 0.5) / height) * 180,
+		};
+		const { yaw, pitch } = imageToLevel(point, tilt);
+		const from =
+			Math.floor((0.5 - pitch / 180) * height) * width +
+			Math.floor((yaw / 360 + 0.5) * width);
+		for (let c = 0; c < 3; c++) data[4 * i + c] = level.data[4 * from + c] / 4;
+	}
+	const picture = join(folder, 'tilted.jpg');
+	await nodeIo().writeJpeg(picture, { data, width, height });
+
+	const { sightings } = await find([
+		living,
+		sceneOf({ ...dining, picture }, 'tilted'),
+	]);
+	const [{ confident, pointA, pointB }] = sightings;
+	assert.ok(confident);
+	assert.ok(degreesOff(pointA, trueHotspot(living.id, dining.id)) < 5);
+	assert.ok(
+		degreesOff(pointB, levelToImage(trueHotspot(dining.id, living.id), tilt)) <
+			5,
+	);
+});
