@@ -8,9 +8,13 @@ const { createInterface } = require('node:readline');
 const cli = path.join(__dirname, '../server/src/cli.js');
 
 /** The real server as `npm start` runs it, on a free port and a new folder. */
-module.exports = async function spawnServer({ mode = 'start', env } = {}) {
+module.exports = async function spawnServer({
+	mode = 'start',
+	env,
+	script = cli,
+} = {}) {
 	const dataDir = await mkdtemp(path.join(tmpdir(), 'tours-'));
-	const child = spawn(process.execPath, [cli, mode], {
+	const child = spawn(process.execPath, [script, mode], {
 		env: { ...process.env, PORT: '0', DATA_DIR: dataDir, ...env },
 		stdio: ['ignore', 'pipe', 'inherit'],
 	});

@@ -32,9 +32,10 @@ export class Lane {
 
 	/** Runs now, or again as soon as the current run ends. */
 	async wake() {
-		if (!this.#unsubscribe) return;
 		this.#isWanted = true;
-		await this.#observer.refetch({ cancelRefetch: false });
+		while (this.#isWanted && this.#unsubscribe) {
+			await this.#observer.refetch({ cancelRefetch: false });
+		}
 	}
 
 	stop() {

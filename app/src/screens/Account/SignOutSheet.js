@@ -73,7 +73,7 @@ export const SignOutSheet = observer(function SignOutSheet({
 					<Button
 						grow
 						tone="danger"
-						title={t(isBackedUp ? 'signOut' : 'signOutAnyway')}
+						title={t(isBackedUp ? 'signOutNow' : 'signOutAnyway')}
 						onPress={() => setAnswer('signOut')}
 					/>
 				</>

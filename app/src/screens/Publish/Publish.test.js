@@ -1,0 +1,70 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { screen } from '@testing-library/react-native';
+import { renameTour } from '@tours/core/edits/tour';
+import Share from 'react-native-share';
+import { TourStore } from '@/store/TourStore';
+import { panorama, seedTour } from '../../../../server/testing/records';
+import { phoneNetwork } from '../../../testing/phoneNetwork';
+import {
+	launchApp,
+	openTour,
+	press,
+	renderApp,
+} from '../../../testing/renderApp';
+
+const seed = async api => seedTour(api, [await panorama('teal')]);
+
+async function openPublish(seeded) {
+	await openTour(seeded);
+	await press('Publish');
+	await screen.findByRole('heading', { name: 'Publish' });
+}
+
+test('a publish asked for offline survives a restart; later edits wait for Update', async () => {
+	const { seeded } = await renderApp({ pro: true, seed });
+	await openPublish(seeded);
+	phoneNetwork.setOnline(false);
+	await press('Publish');
+	await screen.findByText('Queued');
+	screen.unmount();
+
+	phoneNetwork.setOnline(true);
+	const { workspace } = await launchApp();
+	await openPublish(seeded);
+	await press('Copy link');
+	const url = await Clipboard.getString();
+	const pageText = async () => (await fetch(url)).text();
+	expect(await pageText()).toContain('Open house');
+	await press('Share');
+	expect(Share.open).toHaveBeenLastCalledWith(
+		expect.objectContaining({ message: url }),
+	);
+
+	const tour = workspace.store(TourStore, seeded.tour.id);
+	await tour.apply(renameTour, { title: 'Second viewing' });
+	await screen.findByText('Changes not published');
+	expect(await pageText()).not.toContain('Second viewing');
+	await press('Update');
+	await screen.findByRole('button', { name: 'Copy link' });
+	expect(await pageText()).toContain('Second viewing');
+});
+
+test('a failed publish says why, and Retry publishes', async () => {
+	const { seeded } = await renderApp({ pro: true, seed });
+	await openPublish(seeded);
+	const refusal = { code: 'quota_exceeded', message: 'The account is full.' };
+	const spy = jest
+		.spyOn(globalThis, 'fetch')
+		.mockImplementation(async (request, init) =>
+			request.method === 'POST'
+				? Response.json(refusal, { status: 413 })
+				: phoneNetwork.fetch(request, init),
+		);
+	await press('Publish');
+	await screen.findByText('Publishing failed');
+	expect(screen.getByText('The account is full.')).toBeOnTheScreen();
+
+	spy.mockRestore();
+	await press('Retry');
+	await screen.findByRole('button', { name: 'Copy link' });
+});
