@@ -26,6 +26,8 @@ module.exports = {
 	testMatch: ['**/*.test.js'],
 	testEnvironment: '<rootDir>/testing/environment.js',
 	testTimeout: 120_000,
+	// Pixel loops call Math so often that looking it up in the sandbox dominates.
+	sandboxInjectedGlobals: ['Math'],
 	// React Query keeps its cache timers running for minutes.
 	forceExit: true,
 	globalSetup: '<rootDir>/testing/globalSetup.js',

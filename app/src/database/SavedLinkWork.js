@@ -1,6 +1,6 @@
 import { KeptWork } from '@tours/imaging/links/findLinks';
 
-const AMONG_KEYS = 'IN (SELECT value FROM json_each(?1))';
+const AMONG_KEYS = 'IN (SELECT value FROM json_each(?))';
 
 /**
  * The link finder's results. They belong to photos, not scenes, so a copied
@@ -31,8 +31,8 @@ export class SavedLinkWork extends KeptWork {
 
 	async addScene(key, frame) {
 		await this.database.run(
-			'INSERT OR IGNORE INTO link_scenes (key, frame) SELECT key, ?2 FROM images WHERE key = ?1',
-			[key, JSON.stringify(frame)],
+			'INSERT OR IGNORE INTO link_scenes (key, frame) SELECT key, ? FROM images WHERE key = ?',
+			[JSON.stringify(frame), key],
 		);
 		super.addScene(key, frame);
 	}

@@ -16,7 +16,7 @@ import { extraJobs, webPage } from '../../../testing/webPages';
 const photos = ['living-room', 'dining-room', 'kitchen'].map(name =>
 	readFileSync(require.resolve(`../../../assets/sample/${name}.jpg`)),
 );
-const patiently = { timeout: 100_000 };
+const patiently = { timeout: 60_000 };
 const heading = name => screen.findByRole('heading', { name }, patiently);
 const jobsRun = () =>
 	webPage('imaging')
@@ -31,6 +31,7 @@ test('a search can fail or be cancelled, and its work and answers are kept', asy
 	await openTour(seeded);
 	await press(/^Suggest links/);
 	await screen.findByText(/doors open, lights on/);
+	await screen.findByRole('progressbar', {}, patiently);
 	await press('Cancel');
 	await screen.findByText(/^Stopped/);
 
