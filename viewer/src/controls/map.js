@@ -5,21 +5,43 @@ import { words } from './words.js';
 
 // A floor with many rooms gets a larger map, which scrolls.
 const POINTS_A_PIN = 80;
-const CONE = 46;
+const FEW_PINS = 12;
+const CONE = 40;
 
-const percent = share => `${share * 100}%`;
+const LEAST_SHARE = 0.15;
 
-function linkLines(stage, { id, scenes }) {
+/** The part of a floor's map to show: a whole plan, or else just the pins. */
+function cropOf({ plan, scenes }) {
+	const [across, down] = ['mapX', 'mapY'].map(axis => {
+		const shares = plan ? [0, 1] : scenes.map(scene => scene[axis]);
+		const [low, high] = [Math.min(...shares), Math.max(...shares)];
+		const size = Math.max(high - low, LEAST_SHARE);
+		const place = scene =>
+			`${50 + (100 * (scene[axis] - (low + high) / 2)) / size}%`;
+		return { size, place };
+	});
+	const shape = plan ? plan.width / plan.height : across.size / down.size;
+	const longerSide =
+		POINTS_A_PIN * Math.sqrt(Math.max(FEW_PINS, scenes.length));
+	return {
+		x: across.place,
+		y: down.place,
+		shape,
+		leastWidth: longerSide * (plan ? Math.min(1, shape) : across.size),
+	};
+}
+
+function linkLines(stage, { id, scenes }, { x, y }) {
 	return scenes.flatMap(scene =>
 		scene.hotspots
 			.map(hotspot => stage.sceneOf(hotspot.targetSceneId))
 			.filter(target => target?.floorId === id)
 			.map(target =>
 				svg('line', {
-					x1: percent(scene.mapX),
-					y1: percent(scene.mapY),
-					x2: percent(target.mapX),
-					y2: percent(target.mapY),
+					x1: x(scene),
+					y1: y(scene),
+					x2: x(target),
+					y2: y(target),
 				}),
 			),
 	);
@@ -35,7 +57,7 @@ function conePath({ scene, view, camera }) {
 	return `M0 0L${edge(-1)}A${CONE} ${CONE} 0 0 1 ${edge(1)}z`;
 }
 
-function pin(stage, scene) {
+function pin(stage, scene, { x, y }) {
 	const isHere = scene.id === stage.scene.id;
 	const button = html(
 		'button',
@@ -47,32 +69,32 @@ function pin(stage, scene) {
 		},
 		html('span', {}, scene.name),
 	);
-	button.style.left = percent(scene.mapX);
-	button.style.top = percent(scene.mapY);
+	button.style.left = x(scene);
+	button.style.top = y(scene);
 	return button;
 }
 
 function board(stage, floor, cone, planUrlOf) {
 	const { scene } = stage;
 	const { plan, scenes } = floor;
+	const crop = cropOf(floor);
 	const element = html(
 		'div',
 		{ class: 'board' },
 		svg(
 			'svg',
 			{ class: 'links', 'aria-hidden': true },
-			...linkLines(stage, floor),
+			...linkLines(stage, floor, crop),
 			scene.floorId === floor.id &&
-				svg('svg', { x: percent(scene.mapX), y: percent(scene.mapY) }, cone),
+				svg('svg', { x: crop.x(scene), y: crop.y(scene) }, cone),
 		),
-		...scenes.map(each => pin(stage, each)),
+		...scenes.map(each => pin(stage, each, crop)),
 	);
 	const planUrl = plan && planUrlOf(plan);
 	if (planUrl) element.prepend(html('img', { src: planUrl, alt: '' }));
-	const shape = plan ? plan.width / plan.height : 1;
-	const leastWidth = POINTS_A_PIN * Math.sqrt(scenes.length * shape);
-	element.style.setProperty('--shape', shape);
-	element.style.minWidth = `${leastWidth}px`;
+
+	element.style.setProperty('--shape', crop.shape);
+	element.style.minWidth = `${crop.leastWidth}px`;
 	return element;
 }
 
