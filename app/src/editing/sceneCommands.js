@@ -15,6 +15,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Replace from 'lucide-react-native/icons/replace';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
+import { canCaptureWithPhone } from '@/services/captureSupport';
 import { announce, askAndApply, attempt, menu, t } from './commands';
 
 const importItems = (navigation, params) =>
@@ -31,7 +32,7 @@ export function addSceneMenu({ tour, navigation }, floorId) {
 	const params = { tourId: tour.id, floorId };
 	return menu(t('add.title'), [
 		...importItems(navigation, params),
-		{
+		canCaptureWithPhone() && {
 			title: t('add.phone'),
 			detail: t('add.phoneDetail'),
 			icon: Smartphone,

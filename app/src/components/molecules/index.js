@@ -2,6 +2,7 @@ export { ActionBar } from './ActionBar/ActionBar';
 export { CameraGate } from './CameraGate/CameraGate';
 export { ChipStrip } from './ChipStrip/ChipStrip';
 export { CoverCard } from './CoverCard/CoverCard';
+export { Crosshair } from './Crosshair/Crosshair';
 export { Dialog } from './Dialog/Dialog';
 export { DownloadNotice } from './DownloadNotice/DownloadNotice';
 export { EditedPanorama } from './EditedPanorama/EditedPanorama';

@@ -17,6 +17,7 @@ import { announce, attempt } from '@/editing/commands';
 import { addSceneMenu, sceneMenu, startAt } from '@/editing/sceneCommands';
 import { tourScreen } from '@/editing/tourScreen';
 import { useLeaveWith } from '@/editing/useLeaveWith';
+import { useLinks } from '@/editing/useLinks';
 import { DoorBar } from './DoorBar';
 import { hotspotMenu } from './hotspotMenu';
 import { Linker } from './Linker';
@@ -167,7 +168,7 @@ const Editor = observer(function Editor({
 			<RoomView
 				tour={tour}
 				linker={linker}
-				bearings={links?.bearings}
+				bearings={links.bearings}
 				trialTilt={trialTilt}
 				onHotspotPress={id => hotspotMenu(context, id)}
 				onMapPress={jump}
@@ -198,7 +199,7 @@ export const HotspotEditor = tourScreen(function HotspotEditor({
 	route: { params },
 	navigation,
 }) {
-	const links = null;
+	const links = useLinks(tour);
 	const linker = useMemo(
 		() => new Linker(tour, links, params),
 		[tour, links, params],

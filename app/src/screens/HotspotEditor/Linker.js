@@ -11,9 +11,9 @@ import { announce, attempt, t } from '@/editing/commands';
 
 /** Where the hotspot editor stands and looks, and the doorway being linked. */
 export class Linker {
-	sceneId;
+	sceneId = null;
 	/** The view that the panorama was last sent to. */
-	view;
+	view = null;
 	/** `{targetSceneId, returnView?}` while the user aims at a way back. */
 	asked = null;
 
@@ -98,7 +98,7 @@ export class Linker {
 		return rankTargets(this.#tour.contents, {
 			sceneId: this.sceneId,
 			yaw: imageToLevel(point, tiltOf(this.scene)).yaw,
-			sighted: this.#links?.rankTargets(this.sceneId, point),
+			sighted: this.#links.rankTargets(this.sceneId, point),
 		});
 	}
 
@@ -109,7 +109,7 @@ export class Linker {
 		if (!(await this.#add(sceneId, target.id, point))) return;
 		if (this.linkBetween(target.id, sceneId)) return;
 
-		const found = this.#links?.wayBack(sceneId, target.id, point);
+		const found = this.#links.wayBack(sceneId, target.id, point);
 		if (!found) this.askWayBack(target.id, sceneId, returnView);
 		else if (await this.#add(target.id, sceneId, found)) {
 			announce(this.#tour, t('link.wayBackPlaced', { name: target.name }));

@@ -5,9 +5,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '@/components/atoms';
-import { EditedPanorama, SceneMap } from '@/components/molecules';
+import { Crosshair, EditedPanorama, SceneMap } from '@/components/molecules';
 import { attempt } from '@/editing/commands';
-import { Crosshair } from './Crosshair';
 import { styles } from './styles';
 
 /** The room with its crosshair and map. `trialTilt` is a levelling not yet saved. */

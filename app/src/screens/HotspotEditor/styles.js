@@ -9,13 +9,6 @@ const underRoom = {
 };
 
 export const styles = StyleSheet.create({
-	crosshair: {
-		position: 'absolute',
-		inset: 0,
-		alignItems: 'center',
-		justifyContent: 'center',
-		pointerEvents: 'none',
-	},
 	miniMap: {
 		...outline,
 		position: 'absolute',

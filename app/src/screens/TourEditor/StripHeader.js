@@ -9,9 +9,13 @@ import { View } from 'react-native';
 import { Badge, IconButton, Touchable } from '@/components/atoms';
 import { styles } from './styles';
 
-function BadgeButton({ onPress, ...badge }) {
+function BadgeButton({ label, onPress, ...badge }) {
 	return (
-		<Touchable aria-label={badge.title} style={styles.badge} onPress={onPress}>
+		<Touchable
+			aria-label={label ?? badge.title}
+			style={styles.badge}
+			onPress={onPress}
+		>
 			<Badge {...badge} style={styles.badgeFace} />
 		</Touchable>
 	);
@@ -20,11 +24,13 @@ function BadgeButton({ onPress, ...badge }) {
 /** The tour's check, link suggestions, and the strip's page turners. */
 export const StripHeader = observer(function StripHeader({
 	tour,
+	links,
 	strip,
 	open,
 }) {
 	const { t } = useTranslation('builder');
 	const count = tour.findings.length;
+	const found = links.suggestions.length;
 	const turner = (by, icon, label) => (
 		<IconButton
 			icon={icon}
@@ -35,6 +41,13 @@ export const StripHeader = observer(function StripHeader({
 	);
 	return (
 		<View style={styles.stripHeader}>
+			{links.progress !== null && (
+				<View
+					role="progressbar"
+					aria-label={t('links:working')}
+					style={[styles.progress, { width: `${links.progress * 100}%` }]}
+				/>
+			)}
 			<View style={styles.badges}>
 				<BadgeButton
 					title={count > 0 ? t('check.count', { count }) : t('check.ready')}
@@ -44,7 +57,11 @@ export const StripHeader = observer(function StripHeader({
 				/>
 				{tour.contents.scenes.length > 1 && (
 					<BadgeButton
-						title={t('suggestLinks')}
+						label={t('suggestLinks')}
+						title={
+							found > 0 ? t('suggested', { count: found }) : t('suggestLinks')
+						}
+						tone={found > 0 ? 'ink' : 'quiet'}
 						icon={WandSparkles}
 						onPress={() => open('SuggestLinks')}
 					/>

@@ -5,15 +5,14 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import Globe from 'lucide-react-native/icons/globe';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import HousePlus from 'lucide-react-native/icons/house-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/atoms';
+import { IconButton, Text } from '@/components/atoms';
 import {
 	EmptyState,
-	Notice,
 	PendingScenes,
 	SceneMap,
 	Tabs,
@@ -25,6 +24,7 @@ import { attempt } from '@/editing/commands';
 import { floorMenu } from '@/editing/floorCommands';
 import { addSceneMenu, sceneMenu } from '@/editing/sceneCommands';
 import { tourScreen } from '@/editing/tourScreen';
+import { useLinks } from '@/editing/useLinks';
 import { notifyError } from '@/services/dialogs';
 import { SceneStrip } from './SceneStrip';
 import { StripHeader } from './StripHeader';
@@ -34,6 +34,7 @@ import { useStripPages } from './useStripPages';
 export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 	const { t } = useTranslation('builder');
 	const { contents } = tour;
+	const links = useLinks(tour);
 	const strip = useStripPages(contents, tour.currentSceneId);
 	const { floorId, showFloor } = strip;
 	const context = { tour, navigation, showFloor };
@@ -119,7 +120,7 @@ export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 			<PendingScenes tourId={tour.id} />
 			{isEmpty ? (
 				<EmptyState
-					icon={Rotate3d}
+					icon={HousePlus}
 					title={t('empty.title')}
 					text={t('empty.text')}
 				/>
@@ -127,7 +128,12 @@ export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 				<View style={[styles.fill, strip.isBeside && styles.row]}>
 					<View style={styles.fill}>
 						{contents.scenes.length > 1 && contents.hotspots.length === 0 && (
-							<Notice text={t('map.hint')} />
+							<View style={styles.hint}>
+								<Text variant="strong">{t('map.hint')}</Text>
+								<Text variant="small" color="secondary">
+									{t('links:tip')}
+								</Text>
+							</View>
 						)}
 						<SceneMap
 							key={floorId}
@@ -135,6 +141,7 @@ export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 							floorId={floorId}
 							sceneId={tour.currentSceneId}
 							gaze={tour.gaze}
+							bearings={links.bearings}
 							onScenePress={openScene}
 							onPinMove={dropPin}
 						/>
@@ -146,7 +153,7 @@ export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 								: styles.beneath
 						}
 					>
-						<StripHeader tour={tour} strip={strip} open={open} />
+						<StripHeader links={links} tour={tour} strip={strip} open={open} />
 						<SceneStrip
 							tour={tour}
 							strip={strip}

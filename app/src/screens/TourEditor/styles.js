@@ -4,6 +4,11 @@ import { borders, colors, sizes, space } from '@/theme';
 export const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	row: { flexDirection: 'row' },
+	hint: {
+		paddingHorizontal: space.l,
+		paddingTop: space.m,
+		backgroundColor: colors.panel,
+	},
 	floorMenu: { minWidth: 52 },
 	beneath: { borderTopWidth: borders.line, borderColor: colors.ink },
 	beside: { borderLeftWidth: borders.line, borderColor: colors.ink },
@@ -12,6 +17,13 @@ export const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		paddingLeft: space.l,
+	},
+	progress: {
+		position: 'absolute',
+		top: 0,
+		left: 0,
+		height: borders.heavy,
+		backgroundColor: colors.secondary,
 	},
 	badges: { flex: 1, flexDirection: 'row', gap: space.s },
 	badge: { flexShrink: 1, minHeight: sizes.target, justifyContent: 'center' },

@@ -3,6 +3,7 @@ export { default as builder } from './builder.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as exporting } from './exporting.json';
+export { default as finishing } from './finishing.json';
 export { default as importing } from './importing.json';
 export { default as links } from './links.json';
 export { default as media } from './media.json';

@@ -21,6 +21,10 @@ const LARGEST_PIN = 15;
 // Smaller pins are plain dots until the map is zoomed.
 const SMALLEST_BUTTON = 8;
 
+// Small pins take more of the gap between them, so that they stay readable.
+const radiusFor = gap =>
+	Math.min(LARGEST_PIN, Math.max(0.3 * gap, Math.min(9, 0.38 * gap), 2));
+
 function onScreen(pins, { rect, dragged }) {
 	return pins.map(pin => {
 		const { x, y } = pin.id === dragged?.sceneId ? dragged : pin;
@@ -75,7 +79,7 @@ export const SceneMap = observer(function SceneMap({
 	const { box, rect } = view;
 	const pins = onScreen(laidOut, view);
 	const gap = pinGap(view.frame, pins.length) * view.scale;
-	const radius = Math.min(LARGEST_PIN, Math.max(2, 0.3 * gap));
+	const radius = radiusFor(gap);
 	const plan = floor.planHash && images.pictureOf(floor.planHash);
 	const isInBox = ({ x, y }) =>
 		x >= 0 && y >= 0 && x <= box.width && y <= box.height;

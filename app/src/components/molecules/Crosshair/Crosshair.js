@@ -3,7 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 import { colors } from '@/theme';
 import { styles } from './styles';
 
-const SHAPE = 'M32 4v16M32 44v16M4 32h16M44 32h16M32 31v2';
+// Open corners, so that a hotspot placed in the middle shows whole.
+const SHAPE = 'M4 16V4h12M48 4h12v12M60 48v12H48M16 60H4V48M29 32h6M32 29v6';
 
 /** White on ink, so that it shows against any room. */
 export function Crosshair() {
