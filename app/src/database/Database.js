@@ -8,19 +8,23 @@ import * as migrations from './migrations';
  * Inside `transaction`, use its `tx`: a call on the database would wait for ever.
  */
 export class Database {
-	#name;
 	#connection;
 	#statements;
 	#lastTurn = Promise.resolve();
 
 	static async open(name) {
-		const database = new Database(name, await openDatabaseAsync(name));
+		const database = new Database(await openDatabaseAsync(name));
 		await database.#migrate();
 		return database;
 	}
 
-	constructor(name, connection) {
-		this.#name = name;
+	static async erase(name) {
+		// Opened first, as deleting a database that has gone already is an error.
+		await (await openDatabaseAsync(name)).closeAsync();
+		await deleteDatabaseAsync(name);
+	}
+
+	constructor(connection) {
 		this.#connection = connection;
 		this.#statements = {
 			all: (sql, params = []) => connection.getAllAsync(sql, params),
@@ -48,11 +52,6 @@ export class Database {
 		});
 
 	close = () => this.#inTurn(() => this.#connection.closeAsync());
-
-	async erase() {
-		await this.close();
-		await deleteDatabaseAsync(this.#name);
-	}
 
 	#inTurn(work) {
 		const turn = this.#lastTurn.then(() => work(this.#statements));

@@ -27,6 +27,7 @@ export class AccountStore {
 	nextRoute = null;
 	#client = createClient(serverUrl);
 	#vault;
+	#leaving = null;
 
 	constructor() {
 		makeAutoObservable(this, {
@@ -38,6 +39,7 @@ export class AccountStore {
 	/** Opens the cached user's work with no call to the server. */
 	async restore() {
 		this.#vault = openVault();
+		await this.#finishErasing();
 		const redirect = await takeLaunchRedirect();
 		const saved = this.#read('session');
 		if (saved) {
@@ -52,6 +54,8 @@ export class AccountStore {
 		const attempt = newSignInAttempt(serverUrl, redirectUri);
 		this.#write('attempt', { ...attempt, nextRoute });
 		try {
+			await this.#leaving;
+			await this.#finishErasing();
 			// Our own message is kinder than the browser's error page.
 			await this.#client.send('healthz');
 			const redirect = await openSignInSheet(attempt.url);
@@ -62,14 +66,21 @@ export class AccountStore {
 	}
 
 	async signOut() {
-		const refreshToken = await this.#leave(workspace => workspace.erase());
+		const { session, userId } = this.workspace;
 		// Offline, the token is forgotten here and runs out by itself.
-		revokeTokens(this.#client, refreshToken).catch(() => {});
+		revokeTokens(this.#client, session.end()).catch(() => {});
+		await this.#leave({ erasing: userId });
 	}
 
 	async deleteAccount() {
-		await deleteUser(this.workspace.session);
-		await this.#leave(workspace => workspace.erase());
+		const { session, userId } = this.workspace;
+		// A backup in mid-call would take the deletion for an expired session.
+		const resume = this.workspace.store(SyncStore).pause();
+		await deleteUser(session).catch(error => {
+			resume();
+			throw error;
+		});
+		await this.#leave({ erasing: userId });
 	}
 
 	show(state) {
@@ -105,17 +116,32 @@ export class AccountStore {
 
 	#expire() {
 		const error = new RuleError('session_expired', 'Session expired.');
-		return this.#leave(workspace => workspace.close(), error);
+		return this.#leave({ error });
 	}
 
-	async #leave(finish, error = null) {
+	/** `erasing` is noted first, so that a crash cannot leave half an account. */
+	#leave({ erasing = null, error = null }) {
 		const { workspace } = this;
-		const refreshToken = workspace.session.end();
+		workspace?.session.end();
 		this.#vault.remove('session');
+		if (erasing) this.#write('erasing', erasing);
 		this.show({ workspace: null, nextRoute: null, error });
-		await finish(workspace);
-		queryClient.removeQueries();
-		return refreshToken;
+		const finish = async earlier => {
+			await earlier;
+			await workspace?.close();
+			queryClient.removeQueries();
+			await this.#finishErasing();
+		};
+		const finished = finish(this.#leaving);
+		this.#leaving = finished.catch(() => {});
+		return finished;
+	}
+
+	async #finishErasing() {
+		const userId = this.#read('erasing');
+		if (!userId) return;
+		await Workspace.erase(userId);
+		this.#vault.remove('erasing');
 	}
 
 	#read(name) {

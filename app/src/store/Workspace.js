@@ -6,18 +6,29 @@ import { Records } from '@/database/Records';
 import * as files from '@/services/files';
 
 // A user id may be any text; a file name may not.
-const fileNameFor = userId => bytesToHex(sha256(userId)).slice(0, 24);
+function placesOf(userId) {
+	const name = bytesToHex(sha256(userId)).slice(0, 24);
+	return { databaseName: `${name}.db`, folder: `accounts/${name}` };
+}
 
 /** Everything that one account keeps on this device. */
 export class Workspace {
 	#stores = new Map();
 
 	static async open(session) {
-		const name = fileNameFor(session.user.id);
-		const database = await Database.open(`${name}.db`);
+		const { databaseName, folder } = placesOf(session.user.id);
+		const database = await Database.open(databaseName);
 		const records = await Records.open(database);
-		const folder = `accounts/${name}`;
 		return new Workspace({ session, database, records, folder });
+	}
+
+	/** Removes all of a closed workspace. It is safe to repeat. */
+	static async erase(userId) {
+		const { databaseName, folder } = placesOf(userId);
+		await Database.erase(databaseName);
+		await files.remove(folder);
+		await files.emptyScratch();
+		await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 	}
 
 	constructor({ session, database, records, folder }) {
@@ -37,20 +48,8 @@ export class Workspace {
 	}
 
 	async close() {
-		await this.#stopStores();
-		await this.database.close();
-	}
-
-	async erase() {
-		await this.#stopStores();
-		await this.database.erase();
-		await files.remove(this.folder);
-		await files.emptyScratch();
-		await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-	}
-
-	#stopStores() {
 		const stores = [...this.#stores.values()].flatMap(all => [...all.values()]);
-		return Promise.all(stores.map(store => store.dispose?.()));
+		await Promise.allSettled(stores.map(store => store.dispose?.()));
+		await this.database.close();
 	}
 }

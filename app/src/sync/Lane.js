@@ -11,6 +11,7 @@ export class Lane {
 	#run;
 	#current = Promise.resolve();
 	#isWanted = false;
+	#waiters = new Set();
 
 	constructor(queryClient, queryKey, run) {
 		this.#run = run;
@@ -31,17 +32,29 @@ export class Lane {
 	}
 
 	/** Runs now, or again as soon as the current run ends. */
-	async wake() {
+	wake() {
 		this.#isWanted = true;
-		while (this.#isWanted && this.#unsubscribe) {
-			await this.#observer.refetch({ cancelRefetch: false });
-		}
+		return new Promise(resolve => {
+			this.#waiters.add(resolve);
+			this.#refetchWhileWanted().then(() => {
+				this.#waiters.delete(resolve);
+				resolve();
+			});
+		});
 	}
 
 	stop() {
 		this.#unsubscribe?.();
 		this.#unsubscribe = null;
-		return this.#current;
+		// A run that is held offline will never come.
+		this.#waiters.forEach(resolve => resolve());
+		return this.#current.catch(() => {});
+	}
+
+	async #refetchWhileWanted() {
+		while (this.#isWanted && this.#unsubscribe) {
+			await this.#observer.refetch({ cancelRefetch: false });
+		}
 	}
 
 	async #runWhileWanted() {

@@ -28,7 +28,7 @@ export class Device {
 			method,
 			async (...args) => (this.#step(), call(...args)),
 		]);
-		this.database = new Database(this.name, Object.fromEntries(mortal));
+		this.database = new Database(Object.fromEntries(mortal));
 		await forgetFailures(this.database);
 		const clock = () => this.world.now + this.clockSkewMs;
 		this.records = await Records.open(this.database, clock);
