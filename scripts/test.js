@@ -40,6 +40,7 @@ await Promise.all([
 	runInTurn([
 		'npm run -s lint',
 		'npm test -s -w core -w imaging -w viewer -w server',
+		'node --test sample/*.test.js bench/links/scoring/*.test.js',
 		'npm test -s -w app -- --runInBand',
 		'npm run -s check:native',
 	]),

@@ -14,7 +14,9 @@ beforeEach(() => phoneNetwork.setOnline(true));
 
 /** Presses the control with this accessible name, once it is there. */
 export const press = async (name, role = 'button') =>
-	fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+	void fireEvent.press(
+		await screen.findByRole(role, { name, disabled: false }),
+	);
 
 export const type = async (label, text) =>
 	fireEvent.changeText(await screen.findByLabelText(label), text);
