@@ -3,9 +3,8 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { deleteUser } from '@/services/api/account/deleteUser';
 import { exchangeCode } from '@/services/api/auth/exchangeCode';
 import { revokeTokens } from '@/services/api/auth/revokeTokens';
-import { createClient } from '@/services/api/client';
+import { serverClient } from '@/services/api/client';
 import { queryClient } from '@/services/queryClient';
-import { serverUrl } from '@/services/serverUrl';
 import { newSignInAttempt, queryOf } from '@/services/signInAttempt';
 import {
 	openSignInSheet,
@@ -13,6 +12,7 @@ import {
 	takeLaunchRedirect,
 } from '@/services/signInSheet';
 import { openVault } from '@/services/vault';
+import { BillingStore } from './BillingStore';
 import { PublishQueueStore } from './PublishQueueStore';
 import { Session } from './Session';
 import { SyncStore } from './SyncStore';
@@ -25,7 +25,6 @@ export class AccountStore {
 	error = null;
 	/** The route that a guest was heading for when asked to sign in. */
 	nextRoute = null;
-	#client = createClient(serverUrl);
 	#vault;
 	#leaving = null;
 
@@ -51,13 +50,13 @@ export class AccountStore {
 
 	async signIn(nextRoute = null) {
 		this.show({ error: null });
-		const attempt = newSignInAttempt(serverUrl, redirectUri);
+		const attempt = newSignInAttempt(serverClient.url, redirectUri);
 		this.#write('attempt', { ...attempt, nextRoute });
 		try {
 			await this.#leaving;
 			await this.#finishErasing();
 			// Our own message is kinder than the browser's error page.
-			await this.#client.send('healthz');
+			await serverClient.send('healthz');
 			const redirect = await openSignInSheet(attempt.url);
 			if (redirect) await this.#finishSignIn(redirect);
 		} catch (error) {
@@ -68,7 +67,7 @@ export class AccountStore {
 	async signOut() {
 		const { session, userId } = this.workspace;
 		// Offline, the token is forgotten here and runs out by itself.
-		revokeTokens(this.#client, session.end()).catch(() => {});
+		revokeTokens(serverClient, session.end()).catch(() => {});
 		await this.#leave({ erasing: userId });
 	}
 
@@ -94,7 +93,7 @@ export class AccountStore {
 			throw new RuleError('sign_in_failed', 'Sign-in did not finish.');
 		}
 		this.#vault.remove('attempt');
-		const granted = await exchangeCode(this.#client, {
+		const granted = await exchangeCode(serverClient, {
 			code: answer.code,
 			codeVerifier,
 			redirectUri,
@@ -104,13 +103,14 @@ export class AccountStore {
 	}
 
 	async #enter(saved, nextRoute = null) {
-		const session = new Session(this.#client, saved, {
+		const session = new Session(serverClient, saved, {
 			onChange: current => this.#write('session', current),
 			onExpired: () => this.#expire(),
 		});
 		const workspace = await Workspace.open(session);
 		await workspace.store(SyncStore).start();
 		await workspace.store(PublishQueueStore).start();
+		workspace.store(BillingStore);
 		this.show({ workspace, nextRoute, error: null });
 	}
 

@@ -1,67 +1,59 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { isPro } from '@tours/core/plan';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Layers from 'lucide-react-native/icons/layers';
 import Link from 'lucide-react-native/icons/link';
-import { useMemo, useState } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Spinner, Text, Touchable } from '@/components/atoms';
+import { Button, Spinner, Text } from '@/components/atoms';
 import { Notice, Row } from '@/components/molecules';
 import { Page } from '@/components/template';
-import { LocalBillingService } from '@/services/billing/LocalBillingService';
+import { createBilling } from '@/services/billing/createBilling';
 import { messageOf, notify } from '@/services/dialogs';
 import { useWorkspace } from '@/store';
-import { styles } from './styles';
+import { BillingStore } from '@/store/BillingStore';
+import { Offers } from './Offers';
+import { SmallPrint } from './SmallPrint';
 
 const benefits = { tours: Layers, publish: Link, export: FileArchive };
 
-function Offer({ offer, isSelected, onPress }) {
+export const Paywall = observer(function Paywall({ navigation, route }) {
 	const { t } = useTranslation('paywall');
-	const color = isSelected ? 'ground' : 'ink';
-	return (
-		<Touchable
-			role="radio"
-			aria-checked={isSelected}
-			onPress={onPress}
-			style={[styles.offer, isSelected && styles.selected]}
-		>
-			<Text variant="heading" color={color}>
-				{t(offer.id)}
-			</Text>
-			<Text color={color}>
-				{t(`${offer.id}Price`, { price: offer.priceText })}
-			</Text>
-		</Touchable>
+	const workspace = useWorkspace();
+	const [billing] = useState(
+		() => workspace?.store(BillingStore).service ?? createBilling(null),
 	);
-}
-
-export function Paywall({ navigation, route }) {
-	const { t } = useTranslation('paywall');
-	const session = useWorkspace()?.session;
-	const billing = useMemo(() => new LocalBillingService(session), [session]);
-	const [offerId, setOfferId] = useState('monthly');
+	const [chosenId, setChosenId] = useState(null);
 	const reason = route.params?.reason;
+	const hasPro =
+		workspace && isPro(workspace.session.user, workspace.records.now());
+
+	// However Pro arrives: bought, restored, approved later, or owned already.
+	useEffect(() => {
+		if (!hasPro) return;
+		notify(t('purchased'));
+		navigation.goBack();
+	}, [hasPro, navigation, t]);
 
 	const offers = useQuery({
 		queryKey: ['offers'],
 		queryFn: () => billing.getOffers(),
 		networkMode: 'always',
 	});
-	const order = useMutation({
-		mutationFn: run => run(),
-		onSuccess: outcome => {
-			if (outcome !== 'purchased') return;
-			notify(t('purchased'));
-			navigation.goBack();
-		},
-	});
-	const restore = async () =>
-		(await billing.restore()).plan === 'pro' ? 'purchased' : 'nothingToRestore';
+	const offerId = chosenId ?? offers.data?.[0].id;
+	const order = useMutation({ mutationFn: place => place() });
+	const restore = async () => {
+		await billing.restore();
+		return 'nothingToRestore';
+	};
+	const outcome = order.data === 'purchased' ? 'notActive' : order.data;
 	const problem = order.error
 		? messageOf(order.error)
-		: order.data !== 'purchased' && order.data && t(order.data);
+		: !hasPro && outcome && t(outcome);
 
-	const actions = session ? (
+	const actions = workspace ? (
 		<>
 			<Button
 				grow
@@ -74,6 +66,7 @@ export function Paywall({ navigation, route }) {
 				tone="action"
 				title={t('subscribe')}
 				busy={order.isPending}
+				disabled={!offerId}
 				onPress={() => order.mutate(() => billing.purchase(offerId))}
 			/>
 		</>
@@ -101,16 +94,21 @@ export function Paywall({ navigation, route }) {
 				))}
 			</View>
 			{offers.isPending && <Spinner />}
-			<View role="radiogroup" style={styles.offers}>
-				{offers.data?.map(offer => (
-					<Offer
-						key={offer.id}
-						offer={offer}
-						isSelected={offer.id === offerId}
-						onPress={() => setOfferId(offer.id)}
-					/>
-				))}
-			</View>
+			{offers.data && (
+				<Offers
+					offers={offers.data}
+					selectedId={offerId}
+					onSelect={setChosenId}
+				/>
+			)}
+			{!offers.data && offers.error && (
+				<Notice
+					tone="attention"
+					text={messageOf(offers.error)}
+					action={{ title: t('retry'), onPress: () => offers.refetch() }}
+				/>
+			)}
+			<SmallPrint />
 		</Page>
 	);
-}
+});

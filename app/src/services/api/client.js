@@ -1,4 +1,5 @@
 import ky from 'ky';
+import { serverUrl } from '../serverUrl';
 import { ServerError } from './ServerError';
 
 const TIMEOUT_MS = 15_000;
@@ -38,3 +39,5 @@ export function createClient(url, kyOptions) {
 		},
 	};
 }
+
+export const serverClient = createClient(serverUrl);
