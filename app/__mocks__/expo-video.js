@@ -3,6 +3,7 @@
 import { EventEmitter } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { View } from 'react-native';
+import sharp from 'sharp';
 import { lengthOfFakeVideo } from '../testing/fakeVideo';
 import { pathOfUri } from '../testing/phoneDisk';
 
@@ -25,9 +26,10 @@ class VideoPlayer extends EventEmitter {
 
 	async generateThumbnailsAsync(times) {
 		if (!this.duration) return [];
-		const [width, height, channels] = [32, 18, 3];
-		const data = Buffer.alloc(width * height * channels, 128);
-		return times.map(() => ({ data, width, height, channels, release() {} }));
+		const size = { width: 32, height: 18 };
+		const create = { ...size, channels: 3, background: 'grey' };
+		const bytes = await sharp({ create }).png().toBuffer();
+		return times.map(() => ({ bytes, ...size, release() {} }));
 	}
 
 	release() {

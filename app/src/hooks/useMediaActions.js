@@ -29,7 +29,7 @@ export function useMediaActions(propertyId) {
 
 	const askNote = (field, value) =>
 		ask({
-			title: t(`${field}.label`),
+			title: t(`${field}.edit`),
 			label: t(`${field}.label`),
 			value,
 			check: text => parseNote(field, text),

@@ -36,7 +36,7 @@ export function useMediaWords() {
 		label: (item, index, isCover) =>
 			[
 				t(item.type, { number: index + 1 }),
-				item.durationSec && formatDuration(item.durationSec),
+				item.durationSec !== null && formatDuration(item.durationSec),
 				item.room,
 				item.caption,
 				isCover && t('cover'),

@@ -1,6 +1,9 @@
+import { isSrgbJpeg } from '@tours/core/media/colour';
 import { encodingsOf, fitsByteCap, MEGABYTE } from '@tours/core/media/presets';
 import { RuleError } from '@tours/core/RuleError';
 import * as files from './files';
+import { fileSource } from './fileSource';
+import { runImagingJob } from './imagingJobs';
 import { copyWithoutLocation, stopIfAborted } from './outgoingFile';
 import { writeResized } from './pictures';
 import { writeZip } from './zip';
@@ -9,10 +12,26 @@ const CONVERSION_QUALITY = 0.95;
 // A generous size for a JPEG that is not made yet.
 const BYTES_PER_PIXEL = 0.5;
 
+/**
+ * A phone's resizer keeps a wide-colour profile, which listing sites drop,
+ * leaving dull colours. Imaging jobs read every picture as sRGB.
+ */
+async function writeInSrgb({ to, quality, ...resize }) {
+	await writeResized({ ...resize, to, quality });
+	if (await isSrgbJpeg(await fileSource(to))) return;
+	const wide = files.scratchPath('jpg');
+	try {
+		await writeResized({ ...resize, to: wide, quality: 1 });
+		await runImagingJob('whiteBackground', { from: wide, to, quality });
+	} finally {
+		await files.remove(wide);
+	}
+}
+
 async function writeForPreset({ item, path }, to, preset) {
 	for (const { width, height, quality } of encodingsOf(item, preset)) {
 		const box = { maxWidth: width, maxHeight: height };
-		await writeResized({ from: path, to, ...box, quality });
+		await writeInSrgb({ from: path, to, ...box, quality });
 		if (fitsByteCap(await files.sizeOf(to), preset)) return;
 	}
 	throw new RuleError('pack_over_cap', 'It cannot be made small enough.');

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { IconButton, Touchable } from '@/components/atoms';
+import { Icon, IconButton, Touchable } from '@/components/atoms';
 import { MediaTile } from '@/components/molecules';
 import { colors } from '@/theme';
 import { styles } from './styles';
@@ -64,7 +65,9 @@ export function ShutterBar({
 						isVideo && styles.videoFace,
 						isRecording && styles.stopFace,
 					]}
-				/>
+				>
+					{!isVideo && <Icon as={Camera} size={30} />}
+				</View>
 			</Touchable>
 			<View style={styles.corner}>
 				<IconButton

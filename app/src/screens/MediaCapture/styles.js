@@ -60,7 +60,12 @@ export const styles = StyleSheet.create({
 		borderWidth: borders.heavy,
 		borderColor: colors.ink,
 	},
-	shutterFace: { width: 62, height: 62, backgroundColor: colors.action },
+	shutterFace: {
+		...centred,
+		width: 62,
+		height: 62,
+		backgroundColor: colors.action,
+	},
 	videoFace: { backgroundColor: colors.danger },
 	stopFace: { width: 30, height: 30 },
 });

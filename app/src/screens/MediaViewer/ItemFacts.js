@@ -9,7 +9,7 @@ export function ItemFacts({ item, isCover }) {
 	const words = useMediaWords();
 	const facts = [
 		item.width && `${item.width}×${item.height}`,
-		item.durationSec && formatDuration(item.durationSec),
+		item.durationSec !== null && formatDuration(item.durationSec),
 		words.size(item.bytes),
 		item.lens && t(`lens.${item.lens}`),
 		item.mode && t(`mode.${item.mode}`),

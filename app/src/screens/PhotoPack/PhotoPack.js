@@ -116,10 +116,7 @@ const PackForm = observer(function PackForm({ items, isKeeping, onShared }) {
 			/>
 			<Switch
 				label={t('pack.zip')}
-				hint={
-					!isKeeping &&
-					t('pack.names', { names: words.some(numberedNames(items)) })
-				}
+				hint={t('pack.zipHint')}
 				value={asZip}
 				onValueChange={setAsZip}
 			/>
@@ -130,6 +127,11 @@ const PackForm = observer(function PackForm({ items, isKeeping, onShared }) {
 					value={withCaptions}
 					onValueChange={setWithCaptions}
 				/>
+			)}
+			{!isKeeping && (
+				<Text variant="small" color="secondary">
+					{t('pack.names', { names: words.some(numberedNames(items)) })}
+				</Text>
 			)}
 		</Page>
 	);

@@ -26,6 +26,7 @@ function CameraSession({
 	photoSize = CommonResolutions.UHD_4_3,
 	fit = 'contain',
 	isActive = true,
+	orientationSource = 'device',
 	onReady,
 	onError,
 	style,
@@ -86,6 +87,7 @@ function CameraSession({
 			constraints={mode === 'hdr' ? [{ photoHDR: true }] : []}
 			isActive={isActive && isInForeground}
 			resizeMode={fit}
+			orientationSource={orientationSource}
 			enableNativeTapToFocusGesture
 			onLayout={({ nativeEvent: { layout } }) => {
 				centre.current = { x: layout.width / 2, y: layout.height / 2 };

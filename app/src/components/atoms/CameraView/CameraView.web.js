@@ -16,14 +16,20 @@ function temporaryUri(blob) {
 
 const stopStream = stream => stream?.getTracks().forEach(track => track.stop());
 
-function record(stream) {
-	const recorder = new MediaRecorder(stream);
+async function record(stream) {
+	// MP4 plays in more places; Firefox writes only WebM.
+	const mimeType = MediaRecorder.isTypeSupported('video/mp4')
+		? 'video/mp4'
+		: '';
+	const recorder = new MediaRecorder(stream, { mimeType });
 	const finished = new Promise((resolve, reject) => {
 		recorder.onerror = ({ error }) => reject(error);
 		recorder.ondataavailable = ({ data }) =>
 			resolve({ uri: temporaryUri(data) });
 	});
+	const started = new Promise(resolve => (recorder.onstart = resolve));
 	recorder.start();
+	await Promise.race([started, finished]);
 	return { finished, stop: async () => recorder.stop() };
 }
 
@@ -81,7 +87,7 @@ export function CameraView({
 		takePhoto: async () => ({
 			uri: temporaryUri(await frameOf(video.current, MAX_CANVAS_SIDE, 0.95)),
 		}),
-		record: async () => record(video.current.srcObject),
+		record: () => record(video.current.srcObject),
 		lockExposure: () => setExposureMode('manual'),
 		unlockExposure: () => setExposureMode('continuous'),
 	}));

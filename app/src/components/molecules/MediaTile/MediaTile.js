@@ -46,7 +46,7 @@ export function MediaTile({ item, isCover, isBare, style }) {
 						{item.room}
 					</Text>
 					{isVideo && <Icon as={Play} color="ground" size={12} />}
-					{Boolean(item.durationSec) && (
+					{item.durationSec !== null && (
 						<Text variant="small" color="ground" maxFontSizeMultiplier={1.3}>
 							{formatDuration(item.durationSec)}
 						</Text>
