@@ -55,5 +55,10 @@ export default [
 		files: ['e2e/**'],
 		rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
 	},
+	{
+		// The peers are installed only where the benchmark is run.
+		files: ['bench/viewer/**'],
+		rules: { 'import/no-unresolved': 'off' },
+	},
 	...parts.map(importRule),
 ];

@@ -5,7 +5,6 @@ import * as en from './en';
 
 const resources = { en: { ...en } };
 
-// eslint-disable-next-line import/no-named-as-default-member
 i18next.use(initReactI18next).init({
 	resources,
 	lng: findBestLanguageTag(Object.keys(resources))?.languageTag,
