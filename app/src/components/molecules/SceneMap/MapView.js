@@ -14,12 +14,14 @@ export class MapView {
 	dragged = null;
 	/** A browser sends a click after a drag, which must not open the pin. */
 	hasMoved = false;
+	grip = null;
 
 	constructor(frame) {
 		this.frame = frame;
 		makeAutoObservable(this, {
 			frame: false,
 			hasMoved: false,
+			grip: false,
 			box: observableRef,
 			pan: observableRef,
 			dragged: observableRef,
@@ -68,13 +70,22 @@ export class MapView {
 		);
 	}
 
-	/** Holds a pin that stands at `point` on screen. */
-	dragTo(sceneId, point) {
+	/** A finger comes down at `point`, on a pin or else on the map. */
+	hold(pin, point) {
+		this.grip = pin && {
+			sceneId: pin.id,
+			dx: pin.x - point.x,
+			dy: pin.y - point.y,
+		};
+	}
+
+	dragTo(point) {
+		const { sceneId, dx, dy } = this.grip;
 		const { left, top, width, height } = this.rect;
 		this.dragged = {
 			sceneId,
-			x: clamp((point.x - left) / width, 0, 1),
-			y: clamp((point.y - top) / height, 0, 1),
+			x: clamp((point.x + dx - left) / width, 0, 1),
+			y: clamp((point.y + dy - top) / height, 0, 1),
 		};
 	}
 

@@ -14,36 +14,36 @@ function nearest(pins, { x, y }) {
  * `grabbable()` gives the pins that may be dragged, where they are on screen.
  */
 export function mapGestures(view, grabbable, onDrop) {
-	let grip = null;
-
-	const drag = Gesture.Pan()
-		.withTestId('map-drag')
-		.runOnJS(true)
-		.minDistance(6)
-		.maxPointers(1)
-		.onBegin(touch => {
-			const pin = nearest(grabbable(), touch);
-			grip = pin && { id: pin.id, dx: pin.x - touch.x, dy: pin.y - touch.y };
-			view.setMoved(false);
-		})
-		.onChange(({ x, y, changeX, changeY }) => {
+	// Written inline below, these would be compiled into worklets.
+	const on = {
+		touch(point) {
+			view.hold(nearest(grabbable(), point), point);
+		},
+		move({ x, y, changeX, changeY }) {
 			view.setMoved(true);
-			if (grip) view.dragTo(grip.id, { x: x + grip.dx, y: y + grip.dy });
+			if (view.grip) view.dragTo({ x, y });
 			else view.panBy(changeX, changeY);
-		})
-		.onEnd(async (_, isComplete) => {
+		},
+		async lift(_, isComplete) {
 			const { dragged } = view;
+			setTimeout(() => view.setMoved(false));
 			if (dragged && isComplete) await onDrop(dragged);
 			if (view.dragged === dragged) view.release();
-			setTimeout(() => view.setMoved(false));
-		});
+		},
+		pinch({ scaleChange, focalX, focalY }) {
+			view.zoomBy(scaleChange, { x: focalX, y: focalY });
+		},
+	};
 
-	const pinch = Gesture.Pinch()
-		.withTestId('map-pinch')
-		.runOnJS(true)
-		.onChange(({ scaleChange, focalX, focalY }) =>
-			view.zoomBy(scaleChange, { x: focalX, y: focalY }),
-		);
-
-	return Gesture.Simultaneous(drag, pinch);
+	return Gesture.Simultaneous(
+		Gesture.Pan()
+			.withTestId('map-drag')
+			.runOnJS(true)
+			.minDistance(6)
+			.maxPointers(1)
+			.onBegin(on.touch)
+			.onChange(on.move)
+			.onEnd(on.lift),
+		Gesture.Pinch().withTestId('map-pinch').runOnJS(true).onChange(on.pinch),
+	);
 }
