@@ -14,7 +14,8 @@ export const insertImage = (db, key) =>
 export const deleteImage = (db, key) =>
 	db.run('DELETE FROM images WHERE key = ?', [key]);
 
-const isKept = alias => `coalesce(${alias}.body ->> 'deletedAt', ?1) >= ?1`;
+const isKept = alias =>
+	`coalesce(${alias}.body ->> 'deletedAt' >= (SELECT * FROM lately), true)`;
 
 /**
  * The images that no scene, floor or pending scene names. Whatever was deleted
@@ -24,7 +25,7 @@ export async function readUnusedImageKeys(db, nowMs) {
 	const lately = new Date(nowMs - KEEP_DELETED_DAYS * DAY_MS).toISOString();
 	return keysOf(
 		await db.all(
-			`WITH owners AS (
+			`WITH lately AS (SELECT ?), owners AS (
 				SELECT body, parent_id AS tour_id FROM records AS owner
 				WHERE type IN ('scene', 'floor') AND ${isKept('owner')}
 				UNION ALL SELECT body, tour_id FROM pending_scenes

@@ -43,8 +43,8 @@ export class ZipExport {
 		try {
 			await this.#build(signal);
 		} catch (error) {
-			this.set({ stage: 'idle', error: signal.aborted ? null : error });
-			return files.remove(this.#folder);
+			await files.remove(this.#folder);
+			return this.set({ stage: 'idle', error: signal.aborted ? null : error });
 		}
 		if (!signal.aborted) await this.share();
 	}
