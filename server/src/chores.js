@@ -2,7 +2,8 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { removeLitter } from './blobs/litter.js';
 import { removeOldScratch } from './blobs/scratch.js';
 import { removeUnusedImages } from './images/removeUnusedImages.js';
-import { HOUR_MS, iso, SECOND_MS } from './time.js';
+import { pollStores } from './purchases/pollStores.js';
+import { HOUR_MS, iso, MINUTE_MS, SECOND_MS } from './time.js';
 
 const expiringTables = [
 	'sessions',
@@ -26,6 +27,7 @@ const chores = [
 	[SECOND_MS, ({ publisher }) => publisher.tick()],
 	[2 * SECOND_MS, ({ viewCounter }) => viewCounter.flush()],
 	[2 * SECOND_MS, removeLitter],
+	[MINUTE_MS, pollStores],
 	[HOUR_MS, tidyUp],
 ];
 

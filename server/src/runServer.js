@@ -6,6 +6,7 @@ import { startChores } from './chores.js';
 import { ViewCounter } from './hosting/ViewCounter.js';
 import { addRoutes } from './http/routes.js';
 import { Publisher } from './publishing/Publisher.js';
+import { openStores } from './purchases/stores.js';
 import { openServices } from './services.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
@@ -22,7 +23,7 @@ async function drain(app) {
 }
 
 /** Listens, and returns `{url, app, services, close}`. */
-export async function runServer(given, { now, beforeRoutes } = {}) {
+export async function runServer(given, { now, storeFetch, beforeRoutes } = {}) {
 	const settings = { ...given };
 	if (settings.isStandIn) {
 		settings.dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'tours-'));
@@ -39,6 +40,7 @@ export async function runServer(given, { now, beforeRoutes } = {}) {
 		routerOptions: { ignoreTrailingSlash: true },
 	});
 	const services = await openServices(settings, { log: app.log, now });
+	services.stores = await openStores(services, storeFetch);
 	services.publisher = new Publisher(services);
 	services.viewCounter = new ViewCounter(services);
 	beforeRoutes?.(app);

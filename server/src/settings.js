@@ -1,6 +1,11 @@
 import path from 'node:path';
 import { RuleError } from '@tours/core/RuleError';
 import { z } from 'zod';
+import {
+	storeCompanions,
+	storeSettingsOf,
+	storeVariables,
+} from './purchases/settings.js';
 
 const isLoopback = url =>
 	['127.0.0.1', 'localhost', '[::1]'].includes(url.hostname);
@@ -56,6 +61,7 @@ const variables = z.object({
 	ACCOUNT_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_000),
 	MIN_FREE_DISK_MB: wholeNumber(0, 100_000_000).default(200),
 	CACHE_MB: wholeNumber(0, 100_000).default(200),
+	...storeVariables,
 	LOG_LEVEL: z
 		.enum(['debug', 'info', 'warn', 'error', 'silent'], {
 			error: 'must be debug, info, warn, error or silent',
@@ -67,6 +73,7 @@ const companions = {
 	DATABASE_URL: ['S3_URL'],
 	S3_URL: ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
 	SMTP_URL: ['MAIL_FROM'],
+	...storeCompanions,
 };
 
 function problemsOf(mode, given, issues = []) {
@@ -118,6 +125,7 @@ export function readSettings(mode, environment) {
 				secretAccessKey: env.S3_SECRET_ACCESS_KEY,
 			},
 		mail: env.SMTP_URL && { url: env.SMTP_URL, from: env.MAIL_FROM },
+		...storeSettingsOf(isStandIn ? {} : env),
 		quotaBytes: env.ACCOUNT_QUOTA_MB * 1e6,
 		minFreeBytes: env.MIN_FREE_DISK_MB * 1e6,
 		cacheBytes: env.CACHE_MB * 1e6,

@@ -7,6 +7,7 @@ const rateLimits = {
 	guesses: { most: 10, windowMs: 15 * MINUTE_MS },
 	guessesFromAnywhere: { most: 100, windowMs: HOUR_MS },
 	resetMails: { most: 3, windowMs: HOUR_MS },
+	receipts: { most: 120, windowMs: HOUR_MS },
 	forms: { most: 60, windowMs: 15 * MINUTE_MS },
 };
 

@@ -10,6 +10,7 @@ const statusOfCode = {
 	suspended: 403,
 	not_found: 404,
 	missing_parent: 409,
+	purchase_owned_elsewhere: 409,
 	image_mismatch: 409,
 	images_missing: 409,
 	fingerprint_mismatch: 409,

@@ -10,7 +10,7 @@ import { make, panorama, seedTour, sha256 } from '../../testing/records.js';
 const openRoutes = [
 	/^\/auth\/(authorize|forgot|reset|session|refresh|sign-out)$/,
 	/^\/account\/delete$/,
-	/^\/(healthz|bitter.woff2)$/,
+	/^\/(healthz|legal|bitter.woff2)$/,
 	/^\/t\/:slug/,
 	/^\/v\/:name$/,
 ];

@@ -14,7 +14,7 @@ import { imageRoutes } from '../images/routes.js';
 import { accountPages } from '../pages/routes.js';
 import { announceLiveState } from '../publishing/publications.js';
 import { publishRoutes } from '../publishing/routes.js';
-import { purchaseRoutes } from '../purchases/routes.js';
+import { openPurchaseRoutes, purchaseRoutes } from '../purchases/routes.js';
 import { recordRoutes } from '../records/routes.js';
 import { standInCameraRoutes } from '../standInCamera/routes.js';
 import { notFound, prepareErrorReply } from './errors.js';
@@ -74,6 +74,7 @@ async function privateRoutes(app, { services }) {
 	});
 	app.register(accountPages, { services });
 	app.register(sessionRoutes, { services });
+	app.register(openPurchaseRoutes, { services });
 	app.register(signedInRoutes, { services });
 	if (services.settings.isStandIn) app.register(standInRoutes, { services });
 }

@@ -1,7 +1,7 @@
 import { RuleError } from '@tours/core/RuleError';
 import { requireUserByEmail } from '../accounts/credentials.js';
 import { withAccount } from '../accounts/users.js';
-import { extendPro } from './localReceipts.js';
+import { extendPro } from './entitlement.js';
 
 /** The operator's way to give Pro, with no store. */
 export async function grantPro(services, email, days) {

@@ -1,38 +1,28 @@
-import { parseOrRefuse } from '@tours/core/fields';
-import { DAY_MS } from '@tours/core/plan';
-import { RuleError } from '@tours/core/RuleError';
 import { z } from 'zod';
 import { withAccount } from '../accounts/users.js';
 import { hashOf, newSecret } from '../secrets.js';
-import { iso } from '../time.js';
+import { extendPro } from './entitlement.js';
+import { invalidReceipt } from './receipts.js';
 
 const daysOfOffer = { monthly: 30, yearly: 365 };
 
-const localReceipt = z.object({
+export const localReceipt = z.object({
+	store: z.literal('local'),
 	offerId: z.enum(Object.keys(daysOfOffer)),
 	transactionId: z.string().default(() => newSecret()),
 });
 
-/** Adds days to what is left of Pro, and returns the user. */
-export function extendPro(account, days) {
-	const { user, nowMs } = account;
-	const fromMs = Math.max(nowMs, Date.parse(user.proExpiresAt) || 0);
-	return account.update({ proExpiresAt: iso(fromMs + days * DAY_MS) });
-}
-
 /** Grants Pro for nothing, so only `start` and `stand-in` accept it. */
-export function redeemLocalReceipt(services, userId, receipt) {
+export function redeemLocalReceipt(
+	services,
+	userId,
+	{ offerId, transactionId },
+) {
 	if (!services.settings.isLocal) {
-		throw new RuleError(
-			'invalid_receipt',
+		throw invalidReceipt(
 			'This server accepts only purchases made in an app store.',
 		);
 	}
-	const { offerId, transactionId } = parseOrRefuse(
-		localReceipt,
-		receipt,
-		'invalid_receipt',
-	);
 	return withAccount(services, userId, async account => {
 		const isNew = await account.tx
 			.insertInto('localPurchases')

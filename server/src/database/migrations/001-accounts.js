@@ -6,6 +6,8 @@ export async function up(db) {
 		email: ['text', column => column.notNull().unique()],
 		passwordHash: ['text', required],
 		proExpiresAt: ['text'],
+		// The end of Pro that came from no store.
+		grantedUntil: ['text'],
 		agent: ['text'],
 		// The last number given to a change of this account's records.
 		revision: ['bigint', required],
