@@ -4,11 +4,6 @@ import { runImagingJob } from './imagingJobs';
 
 const CHUNK_BYTES = 1 << 20;
 
-export function stopIfAborted(signal) {
-	if (!signal?.aborted) return;
-	throw Object.assign(new Error('Cancelled.'), { name: 'AbortError' });
-}
-
 async function* chunksOf(path, pieces, signal) {
 	for (const { bytes, start, end } of pieces) {
 		if (bytes) {
@@ -16,7 +11,7 @@ async function* chunksOf(path, pieces, signal) {
 			continue;
 		}
 		for (let position = start; position < end; position += CHUNK_BYTES) {
-			stopIfAborted(signal);
+			signal?.throwIfAborted();
 			const length = Math.min(CHUNK_BYTES, end - position);
 			const chunk = await files.readBytes(path, { position, length });
 			if (chunk.length !== length) {

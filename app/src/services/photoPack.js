@@ -4,7 +4,7 @@ import { RuleError } from '@tours/core/RuleError';
 import * as files from './files';
 import { fileSource } from './fileSource';
 import { runImagingJob } from './imagingJobs';
-import { copyWithoutLocation, stopIfAborted } from './outgoingFile';
+import { copyWithoutLocation } from './outgoingFile';
 import { writeResized } from './pictures';
 import { writeZip } from './zip';
 
@@ -73,11 +73,6 @@ async function requireSpace(sources, options) {
 	);
 }
 
-const naming = ({ name }, error) =>
-	error.name === 'AbortError'
-		? error
-		: new RuleError('pack_item', `${name} was not prepared. ${error.message}`);
-
 function captionsOf(written) {
 	const text = written
 		.filter(({ item }) => item.caption)
@@ -97,9 +92,10 @@ export async function writePack({ sources, folder, onProgress, ...options }) {
 	const itemsPart = asZip ? 0.8 : 1;
 	const written = [];
 	for (const source of sources) {
-		stopIfAborted(signal);
+		signal?.throwIfAborted();
 		const name = await writeItem(source, folder, options).catch(error => {
-			throw naming(source, error);
+			const message = `${source.name} was not prepared. ${error.message}`;
+			throw new RuleError('pack_item', message);
 		});
 		written.push({ item: source.item, name, path: `${folder}/${name}` });
 		onProgress((written.length / sources.length) * itemsPart);

@@ -1,7 +1,7 @@
 import { RuleError } from '@tours/core/RuleError';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import * as files from './files';
-import { openOutgoing, stopIfAborted, writeWhole } from './outgoingFile';
+import { openOutgoing, writeWhole } from './outgoingFile';
 
 // fflate writes no ZIP64 records, so sizes and counts must fit the old fields.
 const MAX_ENTRIES = 0xffff;
@@ -78,7 +78,7 @@ export async function writeZip({ path, entries, onProgress, signal }) {
 		};
 
 		for (const { name, text, ...source } of entries) {
-			stopIfAborted(signal);
+			signal?.throwIfAborted();
 			if (!source.path) {
 				const entry = new ZipDeflate(name);
 				zip.add(entry);

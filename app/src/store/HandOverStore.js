@@ -1,7 +1,6 @@
 import { fileNamePart, numberedNames } from '@tours/core/media/fileNames';
 import { makeAutoObservable } from 'mobx';
 import * as files from '@/services/files';
-import { stopIfAborted } from '@/services/outgoingFile';
 import { writePack } from '@/services/photoPack';
 import { shareFiles } from '@/services/share';
 import { MediaStore } from './MediaStore';
@@ -67,7 +66,7 @@ export class HandOverStore {
 				signal,
 				onProgress: progress => this.setProgress(progress),
 			});
-			stopIfAborted(signal);
+			signal?.throwIfAborted();
 			return paths;
 		} catch (error) {
 			await files.remove(folder);

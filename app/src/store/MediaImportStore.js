@@ -36,6 +36,11 @@ export class MediaImportStore {
 		return this.done + this.waiting.length;
 	}
 
+	get leftOut() {
+		const { duplicates, failures, panoramas } = this;
+		return duplicates.length + failures.length + panoramas.length;
+	}
+
 	/** `picked` comes from a picker. */
 	add(picked) {
 		return this.#enqueue(picked, file => this.#addOne(file));

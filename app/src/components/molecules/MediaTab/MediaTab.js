@@ -2,7 +2,7 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Spinner } from '@/components/atoms';
@@ -10,6 +10,7 @@ import { useGridColumns } from '@/hooks/useGridColumns';
 import { messageOf } from '@/services/dialogs';
 import { useStore } from '@/store';
 import { MediaGridStore } from '@/store/MediaGridStore';
+import { MediaImportStore } from '@/store/MediaImportStore';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { GridActions } from './GridActions';
 import { GridCell } from './GridCell';
@@ -28,12 +29,18 @@ export const MediaTab = observer(function MediaTab({
 }) {
 	const { t } = useTranslation('media');
 	const grid = useStore(MediaGridStore, propertyId);
+	const { leftOut } = useStore(MediaImportStore, propertyId);
+	const list = useRef(null);
 	const columns = useGridColumns();
 	const isFocused = useIsFocused();
 
 	// Going back ends a selection before it leaves the screen.
 	usePreventRemove(grid.isSelecting && isFocused, () => grid.stopSelecting());
 	useEffect(() => () => grid.reset(), [grid]);
+	// What an import left out is told above the first row.
+	useEffect(() => {
+		if (leftOut > 0) list.current?.scrollToOffset({ offset: 0 });
+	}, [leftOut]);
 
 	if (grid.loadError) {
 		return (
@@ -60,6 +67,7 @@ export const MediaTab = observer(function MediaTab({
 				<>
 					<GridHeader grid={grid} />
 					<FlashList
+						ref={list}
 						testID="media-grid"
 						data={grid.shown}
 						numColumns={columns}
