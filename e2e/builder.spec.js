@@ -1,4 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { wrapYaw } from '@tours/core/sphere';
 import sharp from 'sharp';
+import {
+	roomNamed,
+	trueHotspot,
+} from '../imaging/src/links/testing/sampleHome.js';
 import { panorama } from '../server/testing/records.js';
 import { seedRooms } from '../server/testing/seedRooms.js';
 import {
@@ -108,6 +114,44 @@ test('acceptance 5: a hotspot from A shows B; acceptance 6: deleting B removes i
 		await expectRoom(page, 'red');
 		await expect(button(room(page), /^Go to/)).toHaveCount(0);
 	});
+});
+
+test('the picker puts the room in sight first, and its way back is placed for you', async ({
+	page,
+	api,
+	openApp,
+}) => {
+	const [living, dining] = ['Living room', 'Dining room'].map(roomNamed);
+	const seeded = await seedRooms(api, {
+		Living: readFileSync(living.picture),
+		Cellar: 'grey',
+		Dining: readFileSync(dining.picture),
+	});
+	const initialYaw = trueHotspot(living.id, dining.id).yaw;
+	await api.put('scene', {
+		...seeded.scenes.Living,
+		initialYaw,
+		updatedAt: null,
+	});
+	await openApp();
+	await openTour(page, seeded);
+	await page.getByText('1 suggested').waitFor({ timeout: 120_000 });
+
+	await button(page, 'Living').click();
+	await button(page, 'Add hotspot here').click();
+	const likeliest = button(sheet(page), /Dining|Cellar/).first();
+	await expect(likeliest).toContainText(/Dining.*This way/);
+	await likeliest.click();
+	await page.getByText(/way back from Dining was placed for you/).waitFor();
+
+	const missOfWayBack = async () => {
+		const { records } = await api.ok('GET', '/sync');
+		const { yaw } =
+			records.find(({ record }) => record.sceneId === seeded.scenes.Dining.id)
+				?.record ?? {};
+		return Math.abs(wrapYaw(yaw - trueHotspot(dining.id, living.id).yaw));
+	};
+	await expect.poll(missOfWayBack).toBeLessThan(8);
 });
 
 test('a blur, a label, the tripod cover and a floor plan show in the preview', async ({

@@ -17,7 +17,7 @@ export async function attempt(tour, edit, args) {
 export function announce(tour, text) {
 	const step = tour.lastStep;
 	const onPress = () => tour.undo(step).catch(notifyError);
-	notify(text, { action: { title: t('undo'), onPress } });
+	notify(text, { action: step && { title: t('undo'), onPress } });
 }
 
 /** Saves while the question is open, so a refusal keeps what was typed. */

@@ -19,6 +19,7 @@ export class TourStore {
 	property = null;
 	loadError = null;
 	lastStep = null;
+	canUndo = false;
 	canRedo = false;
 	/** The scene that the editor's screens are at. */
 	currentSceneId = null;
@@ -72,10 +73,6 @@ export class TourStore {
 
 	get sceneById() {
 		return new Map(this.contents?.scenes.map(scene => [scene.id, scene]));
-	}
-
-	get canUndo() {
-		return this.lastStep !== null;
 	}
 
 	get isDeleted() {
@@ -152,10 +149,11 @@ export class TourStore {
 	}
 
 	#show() {
-		const { contents, done, undone } = this.#draft;
+		const { contents, done, undone, lastStep } = this.#draft;
 		runInAction(() => {
 			this.contents = contents;
-			this.lastStep = done.at(-1) ?? null;
+			this.lastStep = lastStep;
+			this.canUndo = done.length > 0;
 			this.canRedo = undone.length > 0;
 		});
 	}

@@ -13,6 +13,8 @@ const keyOf = (type, id) => `${type}/${id}`;
 export class Draft {
 	done = [];
 	undone = [];
+	/** The step of the latest edit, or null if that changed nothing. */
+	lastStep = null;
 	entries = new Map();
 	contents = null;
 
@@ -36,6 +38,7 @@ export class Draft {
 		const entries = edit(this.contents, args);
 		const step = stepOf(entries, this.stored);
 		if (step.length > 0 || extra) await this.save(entries, extra);
+		this.lastStep = step.length > 0 ? step : null;
 		if (step.length > 0) {
 			this.done = [...this.done, step].slice(-REMEMBERED_STEPS);
 			this.undone = [];

@@ -107,6 +107,13 @@ test("undo keeps another device's changes, even to the same scene", async () => 
 	assert.deepEqual({ name, initialYaw }, { name: 'Porch', initialYaw: 0 });
 });
 
+test('an edit that changes nothing is no step, so its Undo cannot hit another', async () => {
+	const { draft, id } = await draftOf(['A']);
+	await draft.apply(scenes.renameScene, { sceneId: id('A'), name: 'A' });
+	assert.equal(draft.lastStep, null);
+	assert.equal(draft.done.length, 1);
+});
+
 test('a failed save leaves the history as it was', async () => {
 	const { draft, id } = await draftOf(['A']);
 	const { done } = draft;

@@ -1,3 +1,6 @@
+// Math.hypot is several times slower in an interpreter.
+const lengthOf = (x, y) => Math.sqrt(x * x + y * y);
+
 /**
  * The room left on a map for pins that stay `gap` apart. Taken pins are kept
  * by cell, and free places on a lattice, so that finding a place costs little
@@ -28,7 +31,9 @@ export class PinSpace {
 		const rings = Math.max(this.columns, this.rows);
 		for (let ring = 0; ring <= rings && best === null; ring++) {
 			this.visitLattice(point, [ring], (index, distance) => {
-				if (distance < least) [best, least] = [index, distance];
+				if (distance >= least) return;
+				best = index;
+				least = distance;
 			});
 		}
 		if (best === null) return point;
@@ -48,7 +53,7 @@ export class PinSpace {
 			for (let down = -1; down <= 1; down++) {
 				const near = this.cells.get(this.cellOf(point, across, down)) ?? [];
 				for (const { x, y } of near) {
-					if (Math.hypot(x - point.x, y - point.y) < this.gap) return false;
+					if (lengthOf(x - point.x, y - point.y) < this.gap) return false;
 				}
 			}
 		}
@@ -58,7 +63,8 @@ export class PinSpace {
 	/** Visits the free lattice places on square rings around a point. */
 	visitLattice({ x, y }, rings, visit) {
 		const { step, columns, rows, blocked } = this;
-		const [midColumn, midRow] = [Math.round(x / step), Math.round(y / step)];
+		const midColumn = Math.round(x / step);
+		const midRow = Math.round(y / step);
 		for (const ring of rings) {
 			const last = Math.min(rows - 1, midRow + ring);
 			for (let row = Math.max(1, midRow - ring); row <= last; row++) {
@@ -67,7 +73,7 @@ export class PinSpace {
 				for (let column = midColumn - ring; column <= end; column += stride) {
 					const index = row * columns + column;
 					if (column < 1 || blocked[index]) continue;
-					visit(index, Math.hypot(column * step - x, row * step - y));
+					visit(index, lengthOf(column * step - x, row * step - y));
 				}
 			}
 		}

@@ -4,7 +4,7 @@ import { RADIANS, wrapYaw } from '../sphere.js';
 
 const SHORTEST = 0.7;
 const LONGEST = 2;
-const SETTLING_ROUNDS = 24;
+const SETTLING_ROUNDS = 16;
 
 /** A room seen only from its own side goes where its neighbour has space. */
 function freestBearing(taken) {
@@ -30,7 +30,9 @@ function settle(edges) {
 		for (const { from, to, dx, dy } of edges) {
 			const x = to.x - from.x;
 			const y = to.y - from.y;
-			const length = Math.max(SHORTEST, Math.min(LONGEST, x * dx + y * dy));
+			const along = x * dx + y * dy;
+			const length =
+				along < SHORTEST ? SHORTEST : along > LONGEST ? LONGEST : along;
 			const pullX = (dx * length - x) / 3;
 			const pullY = (dy * length - y) / 3;
 			from.x -= pullX;
