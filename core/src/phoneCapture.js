@@ -12,6 +12,7 @@ const FILM_DIAGONAL_MM = Math.hypot(36, 24);
 const TYPICAL_FOV = { 'ultra-wide': 78, wide: 52 };
 const BELIEVABLE_FOV = { 'ultra-wide': [65, 110], wide: [35, 75] };
 
+/** The degrees across a side that is `ratio` times as long as one of `fov`. */
 const fovOfSide = (fov, ratio) =>
 	(2 * Math.atan(ratio * Math.tan((fov * RADIANS) / 2))) / RADIANS;
 
@@ -68,15 +69,21 @@ export function planTargets({ width, height, fov }) {
 /**
  * How a camera (`cameraAttitude`) stands to a target. `right` and `up` are the
  * degrees to it on the screen; `advice` is the next thing to do about it.
- * `heading` is the sensor's yaw for the capture's yaw 0.
+ * `heading` is the sensor's yaw for the capture's yaw 0, and `screenAngle` is
+ * how the screen was turned when the targets were planned.
  */
-export function aimAt(target, { rotation, yaw, pitch, roll }, heading) {
+export function aimAt(target, attitude, { heading, screenAngle }) {
+	const { rotation, yaw, pitch, roll } = attitude;
 	const goal = { yaw: target.yaw + heading, pitch: target.pitch };
 	const seen = toAngles(unrotate(rotation, toVector(goal)));
 	const isPole = Math.abs(target.pitch) === 90;
 	const place = { right: seen.yaw, up: seen.pitch };
 	if (Math.hypot(seen.yaw, seen.pitch) <= AIM_DEGREES) {
-		const isUpright = isPole || Math.abs(roll) <= ROLL_DEGREES;
+		if (isPole) return { ...place, advice: 'hold' };
+		if ((attitude.screenAngle - screenAngle) % 180 !== 0) {
+			return { ...place, advice: 'rotate' };
+		}
+		const isUpright = Math.abs(roll) <= ROLL_DEGREES;
 		return { ...place, advice: isUpright ? 'hold' : 'straighten' };
 	}
 	// A person turns about the vertical and tilts, whatever the screen shows.

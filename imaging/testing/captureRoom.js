@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { planTargets } from '@tours/core/phoneCapture';
 import { toVector } from '@tours/core/sphere';
 import sharp from 'sharp';
-import { photographRoom } from './room.js';
+import { panoramaOfRoom, photographRoom } from './room.js';
 
 export const asImage = ({ data, width, height }) =>
 	sharp(data, { raw: { width, height, channels: 4 } });
@@ -38,4 +38,32 @@ export async function captureRoom(folder, { reach = 0, ...camera }) {
 		shots.push({ path, ...off({ ...pose, yaw: pose.yaw + i / 10 }, 0.8, 3) });
 	}
 	return shots;
+}
+
+/**
+ * The mean difference, in levels, of a stitched JPEG from the room itself, at
+ * the best brightness and heading within 10°. A tilted horizon counts as an error.
+ */
+export async function errorOfStitch(jpeg, { isBare } = {}) {
+	const width = 720;
+	const shrink = image =>
+		image
+			.resize(width, width / 2)
+			.removeAlpha()
+			.raw()
+			.toBuffer();
+	const truth = await shrink(asImage(panoramaOfRoom({ width, isBare })));
+	const stitched = await shrink(sharp(jpeg));
+	const sumOf = levels => levels.reduce((sum, level) => sum + level, 0);
+	const gain = sumOf(truth) / sumOf(stitched);
+	const errors = [];
+	for (let columns = -20; columns <= 20; columns++) {
+		let total = 0;
+		for (let i = 0; i < truth.length; i++) {
+			const shifted = (i + 3 * columns + truth.length) % truth.length;
+			total += Math.abs(truth[i] - gain * stitched[shifted]);
+		}
+		errors.push(total / truth.length);
+	}
+	return Math.min(...errors);
 }

@@ -10,6 +10,7 @@ export { MediaOrder } from './MediaOrder/MediaOrder';
 export { MediaViewer } from './MediaViewer/MediaViewer';
 export { OscCamera } from './OscCamera/OscCamera';
 export { Paywall } from './Paywall/Paywall';
+export { PhoneCapture } from './PhoneCapture/PhoneCapture';
 export { PhotoPack } from './PhotoPack/PhotoPack';
 export { PresetEditor } from './PresetEditor/PresetEditor';
 export { Preview } from './Preview/Preview';

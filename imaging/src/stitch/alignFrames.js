@@ -1,6 +1,7 @@
+import { RADIANS } from '@tours/core/sphere';
 import { FEATURE_VIEW, matchFeatures } from './matchFeatures.js';
 import { matchPatches } from './matchPatches.js';
-import { overlapsOf } from './Overlap.js';
+import { FINEST_DENSITY, overlapsOf } from './Overlap.js';
 import { solveMeshes } from './solveMeshes.js';
 import { solvePoses } from './solvePoses.js';
 
@@ -35,9 +36,15 @@ export function alignFrames(frames, onProgress) {
 	}
 	solveMeshes(cameras, features);
 
-	let matches;
-	PATCH_PASSES.forEach(({ level, doubt }, pass) => {
-		onProgress((pass + 2) / (PATCH_PASSES.length + 3));
+	// A view much finer than the frames themselves would show nothing new.
+	const [{ width, height }] = frames[0].pyramid;
+	const density = Math.min(width, height) * cameras[0].focal * RADIANS;
+	const passes = PATCH_PASSES.filter(
+		({ level }) => FINEST_DENSITY / 2 ** level < 2 * density,
+	);
+	let matches = features;
+	passes.forEach(({ level, doubt }, pass) => {
+		onProgress((pass + 2) / (passes.length + 3));
 		const overlaps = overlapsOf(frames, { level, margin: 2 });
 		matches = [...features, ...overlaps.flatMap(matchPatches)];
 		solvePoses(cameras, matches, { reportedFocal, doubt });

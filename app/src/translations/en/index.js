@@ -10,6 +10,7 @@ export { default as media } from './media.json';
 export { default as osc } from './osc.json';
 export { default as panorama } from './panorama.json';
 export { default as paywall } from './paywall.json';
+export { default as phoneCapture } from './phoneCapture.json';
 export { default as properties } from './properties.json';
 export { default as publish } from './publish.json';
 export { default as sample } from './sample.json';
