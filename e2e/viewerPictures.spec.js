@@ -158,6 +158,38 @@ test('hotspots stay on their doors, tilted or not, with no line at the seam', as
 	expect(await colourNameAt(page, MIDDLE)).toBe('red');
 });
 
+test('each room is levelled by its own tilt, in its arrival view and its tiles', async ({
+	page,
+	api,
+}) => {
+	const photo = await dottedPhoto(
+		[
+			{ yaw: 0, pitch: -30 },
+			{ yaw: 90, pitch: 0 },
+		],
+		2000,
+	);
+	const { url } = await publishRooms(api, {
+		Raised: { photo, pitch: 30, doors: { Rolled: { yaw: 50 } } },
+		Rolled: { photo, roll: -90, doors: { Level: { yaw: 50 } } },
+		Level: { photo, initialYaw: 90 },
+	});
+	const expectDotAt = async (x, y) => {
+		await whenSharp(page);
+		await expect.poll(() => colourNameAt(page, { x, y, size: 4 })).toBe('red');
+	};
+	await open(page, url);
+	await expectDotAt(0.5, 0.5);
+	// With the right side up, what the photo has 30° below lies 30° to the right.
+	await page.setViewportSize({ width: 600, height: 600 });
+	await button(page, 'Go to Rolled').press('Enter');
+	await expectDotAt(0.815, 0.5);
+	await page.keyboard.press('-');
+	await expectDotAt(0.752, 0.5);
+	await button(page, 'Go to Level').press('Enter');
+	await expectDotAt(0.5, 0.5);
+});
+
 test('a wide-colour photo keeps its colour, under a tripod cover', async ({
 	page,
 	api,

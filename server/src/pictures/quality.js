@@ -1,6 +1,13 @@
 export const AVIF = { tune: 'psnr', chromaSubsampling: '4:2:0' };
 export const INLINE_WEBP = { quality: 35, effort: 6 };
 
+/** Undoes, on average, the softening that a texture's bilinear filter adds. */
+export const CRISP = {
+	width: 3,
+	height: 3,
+	kernel: [0, -1, 0, -1, 16, -1, 0, -1, 0],
+};
+
 const BLOCK = 32;
 const STEP = 2;
 // Indoors, most blocks are bare wall; the eye judges by the few with detail.

@@ -1,7 +1,7 @@
 import { SEED, tileName, WHOLE } from '@tours/viewer/sources/cutLayout';
 import { tileBounds } from '@tours/viewer/sources/grid';
 import { fitsInMemory, fromPixels, resized } from './photo.js';
-import { AVIF, INLINE_WEBP, qualityFor } from './quality.js';
+import { AVIF, CRISP, INLINE_WEBP, qualityFor } from './quality.js';
 
 const TILE_WEBP = { quality: 88, effort: 2, preset: 'drawing' };
 const WHOLE_WEBP = { quality: 60, effort: 2 };
@@ -9,8 +9,6 @@ const WHOLE_WEBP = { quality: 60, effort: 2 };
 // Judged over the whole photo, bare floor and ceiling ask for more than is needed.
 const TILE_SAVING = 7;
 const ROWS_A_BAND = 5;
-// Undoes, on average, the softening that a texture's bilinear filter will add.
-const CRISP = { width: 3, height: 3, kernel: [0, -1, 0, -1, 16, -1, 0, -1, 0] };
 
 /** Copies a rectangle, whose columns may run over the ±180° seam. */
 function crop({ data, width }, [left, top, right, bottom]) {

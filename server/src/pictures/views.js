@@ -2,8 +2,10 @@ import { CARD, PANELS, POSTER } from '@tours/viewer/sources/cutLayout';
 import { OPENING } from '@tours/viewer/stage/camera';
 import { fromPixels, resized } from './photo.js';
 import { project } from './project.js';
-import { AVIF, INLINE_WEBP, qualityFor } from './quality.js';
+import { AVIF, CRISP, INLINE_WEBP, qualityFor } from './quality.js';
 
+const PANEL_AVIF = { ...AVIF, effort: 1 };
+const SIDE_BONUS = 8;
 const CARD_JPEG = { quality: 82 };
 
 /** Projects at a larger size and shrinks, so that fine detail does not alias. */
@@ -18,16 +20,18 @@ function shrunkView(pixels, pose, { width, height }, up, oversampling) {
 }
 
 export async function cutView({ pixels }, pose, write) {
-	// The middle comes first. A side is never cut finer than it.
-	let middleQuality;
-	for (const panel of PANELS) {
-		const picture = project(pixels, pose, panel);
-		const own = qualityFor(picture);
-		const quality = Math.min(own, (middleQuality ??= own));
-		await write(
-			panel.name,
-			fromPixels(picture).avif({ ...AVIF, effort: 1, quality }),
-		);
+	const [middle, ...sides] = PANELS;
+	const ahead = project(pixels, pose, middle);
+	const quality = qualityFor(ahead);
+	await write(middle.name, fromPixels(ahead).avif({ ...PANEL_AVIF, quality }));
+	// A phone shows the middle at about its own size; the sides are always resampled.
+	for (const side of sides) {
+		const picture = project(pixels, pose, side);
+		const options = {
+			...PANEL_AVIF,
+			quality: Math.min(quality, qualityFor(picture)) + SIDE_BONUS,
+		};
+		await write(side.name, fromPixels(picture).convolve(CRISP).avif(options));
 	}
 	const poster = await shrunkView(pixels, pose, POSTER, OPENING.y, 4);
 	await write(POSTER.name, fromPixels(poster).webp(INLINE_WEBP));

@@ -6,14 +6,23 @@ import { OPENING } from '@tours/viewer/stage/camera';
 import { builtViewer } from './assets.js';
 import { contactBar } from './contact.js';
 
-/** Starts the panels that this screen's shape shows before any script runs. */
+/** The screen shapes whose opening view reaches a panel, as a media query. */
+function shapesShowing({ beyond: [across, up] }) {
+	const ratio = value => `${Math.round(1000 * value)}/1000`;
+	const limits = [
+		across && `(min-aspect-ratio:${ratio(across / OPENING.y)})`,
+		up && `(max-aspect-ratio:${ratio(OPENING.x / up)})`,
+	];
+	return limits.filter(Boolean).join(' and ') || 'all';
+}
+
+/** Starts the panels that this screen shows before any script runs. */
 const preloads = (base, cutId) =>
-	PANELS.map(({ name, from }) => {
-		const shape = Math.ceil((1000 * from) / OPENING.y);
-		const media = from ? ` media="(min-aspect-ratio:${shape}/1000)"` : '';
-		const href = escapeHtml(cutUrl(base, cutId, name));
-		return `<link rel="preload" as="fetch" crossorigin href="${href}"${media}>`;
-	}).join('');
+	PANELS.map(
+		panel =>
+			`<link rel="preload" as="fetch" crossorigin media="${shapesShowing(panel)}" ` +
+			`href="${escapeHtml(cutUrl(base, cutId, panel.name))}">`,
+	).join('');
 
 function linkCard(tour, base, pageUrl) {
 	const count = tour.scenes.length;

@@ -124,7 +124,7 @@ h1 {
 	}
 }
 
-@media not (pointer: coarse) {
+@media not all and (pointer: coarse) {
 	.for-touch {
 		display: none;
 	}

@@ -14,12 +14,14 @@ export function addNotice(stage) {
 	};
 
 	let hasNews = false;
-	stage.on('status', status => {
+	function showStatus(status) {
 		const text = words.status[status] ?? '';
 		if (hasNews && !text) return;
 		hasNews = false;
 		showLater(text, status === 'waiting' ? PATIENCE_MS : 0);
-	});
+	}
+	stage.on('status', showStatus);
+	showStatus(stage.element.dataset.status);
 	stage.element.after(notice);
 
 	return text => {

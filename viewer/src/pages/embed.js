@@ -80,6 +80,7 @@ export function startEmbed({ blur }) {
 		},
 	};
 
+	stage.start();
 	addGestures(stage);
 	reportViews(stage);
 	stage.on('scene', () => post('scene', { sceneId: stage.scene.id }));

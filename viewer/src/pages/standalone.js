@@ -29,6 +29,7 @@ function start(tour, read) {
 	const { sceneId, view } = currentPlace();
 	stage.setTour(tour);
 	stage.go(sceneId, view);
+	stage.start();
 	addGestures(stage);
 	addVisitControls(stage, {
 		planUrlOf: plan => plan.image,

@@ -36,37 +36,42 @@ export const tileName = ({ width, format }, column, row) =>
 	`${width}-${row}-${column}.${format}`;
 
 // An arrival view is the flat picture that a visitor sees on entering, in
-// upright panels: a screen fetches only those that its shape shows.
-const VIEW_HEIGHT = 1688;
-export const VIEW_DENSITY = VIEW_HEIGHT / 2 / OPENING.y;
+// panels: a screen fetches only those that its shape shows.
+const TOP = 844;
+const MARGIN = 4;
+export const VIEW_DENSITY = TOP / OPENING.y;
 
-/** Edges are pixels from the middle of a view that is VIEW_HEIGHT high. */
-function panel(name, left, right, scale) {
-	// A pixel or two more on each side leaves no line between panels.
-	const margin = 2 / scale;
-	const place = (...edges) => {
-		const [from, to] = edges.map(edge => edge / VIEW_DENSITY);
-		return [from, OPENING.y, to, -OPENING.y];
-	};
+/** Edges are pixels from the view's middle; `squeeze` thins the columns. */
+function panel(name, [left, top, right, bottom], squeeze = 1) {
+	const onPlane = edges => edges.map(edge => edge / VIEW_DENSITY);
+	// The margin leaves no line between panels.
+	const padded = [left - MARGIN, top + MARGIN, right + MARGIN, bottom - MARGIN];
 	return {
 		name: `${name}.avif`,
-		width: Math.round((right - left + 2 * margin) * scale),
-		height: Math.round(VIEW_HEIGHT * scale),
-		box: place(left, right),
-		span: place(left - margin, right + margin),
-		/** It shows on screens that see further to the side than this. */
-		from: Math.max(0, left, -right) / VIEW_DENSITY,
+		width: 2 * Math.round(((padded[2] - padded[0]) * squeeze) / 2),
+		height: padded[1] - padded[3],
+		box: onPlane([left, top, right, bottom]),
+		span: onPlane(padded),
+		/** It shows on screens that see further than this, across and up. */
+		beyond: onPlane([Math.max(0, left, -right), Math.max(0, bottom, -top)]),
 	};
 }
 
-const wings = (name, from, to, scale) => [
-	panel(`${name}-left`, -to, -from, scale),
-	panel(`${name}-right`, from, to, scale),
+const bothSides = (name, [left, top, right, bottom], squeeze) => [
+	panel(`${name}-left`, [-right, top, -left, bottom], squeeze),
+	panel(`${name}-right`, [left, top, right, bottom], squeeze),
 ];
 
+// A flat view stretches the photo at its sides, so they need fewer columns.
+const FAR_SQUEEZE = 0.75;
+
 export const PANELS = [
-	panel('middle', -398, 398, 1),
-	...wings('near', 398, 562, 1),
-	// A flat view stretches the photo at its sides, so these need fewer pixels.
-	...wings('far', 562, 1102, 0.75),
+	panel('middle', [-396, TOP, 396, -TOP]),
+	...bothSides('near', [396, TOP, 564, -TOP]),
+	...bothSides('far', [564, 692, 1100, -692], FAR_SQUEEZE),
+	...bothSides('high', [564, TOP, 1100, 692], FAR_SQUEEZE),
+	...bothSides('low', [564, -692, 1100, -TOP], FAR_SQUEEZE),
 ];
+
+export const showsPanel = ({ x, y }, { beyond }) =>
+	x > beyond[0] && y > beyond[1];

@@ -2,6 +2,7 @@ import { wrapYaw } from '@tours/core/sphere';
 import {
 	levelsOf,
 	PANELS,
+	showsPanel,
 	tileName,
 	VIEW_DENSITY,
 	WHOLE,
@@ -34,14 +35,14 @@ export function createCutSource(base, seed) {
 		const suitsViews = density <= VIEW_DENSITY * VIEW_STRETCH;
 		const here = camera.isOpening && viewAt(scene, view);
 		const panels = scene.views.flatMap(each =>
-			PANELS.map(({ name, box, span, from }) => ({
-				...file(each.cut, name),
-				box,
-				span,
+			PANELS.map(panel => ({
+				...file(each.cut, panel.name),
+				box: panel.box,
+				span: panel.span,
 				centre: { yaw: each.yaw },
 				isFlat: true,
 				isLevel: true,
-				isSpare: each !== here || from >= camera.x,
+				isSpare: each !== here || !showsPanel(camera, panel),
 			})),
 		);
 		// Where a picture fails, as AVIF does in an old browser, the next best is fetched.

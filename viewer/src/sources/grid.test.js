@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createCamera, limitView, openingFov } from '../stage/camera.js';
-import { PANELS } from './cutLayout.js';
+import { PANELS, showsPanel } from './cutLayout.js';
 import { createLevel, visibleTiles } from './grid.js';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -56,16 +56,16 @@ test('every point on screen lies in a tile that is fetched', () => {
 	);
 });
 
-test('panels cover the opening view of any screen', () => {
+test('the panels that a screen fetches cover its opening view', () => {
 	assert.equal(Math.round(openingFov({ width: 390, height: 844 })), 85);
+	const edges = between(-0.9999, 0.9999);
 	check(
-		fc.property(screens, screen => {
-			const { x, y } = createCamera({}, { fov: openingFov(screen) }, screen);
-			const shown = PANELS.filter(panel => panel.from < x).map(
-				panel => panel.box,
+		fc.property(screens, edges, edges, (screen, across, up) => {
+			const camera = createCamera({}, { fov: openingFov(screen) }, screen);
+			const [x, y] = [across * camera.x, up * camera.y];
+			return PANELS.filter(panel => showsPanel(camera, panel)).some(
+				({ box }) => box[0] <= x && y <= box[1] && x <= box[2] && box[3] <= y,
 			);
-			const reach = Math.max(...shown.map(box => box[2]));
-			return reach >= x && shown.every(box => box[1] >= y - 1e-9) && x < 1.192;
 		}),
 	);
 });

@@ -31,7 +31,8 @@ export function createPhotoSource(cut, pictureOf) {
 		const levels = [{ ...viewLevel, url: view }];
 		// Where there is a smaller copy, the original is decoded only for zooming.
 		const isWorthIt =
-			original === view || camera.density > viewLevel.density * ZOOMED_IN;
+			original === view ||
+			(!camera.isOpening && camera.density > viewLevel.density * ZOOMED_IN);
 		if (original && scene.width > VIEW_WIDTH && isWorthIt) {
 			levels.push({ ...createLevel(scene.width, TILE), url: original });
 		}

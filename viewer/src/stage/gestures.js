@@ -42,6 +42,8 @@ export function addGestures(stage) {
 		});
 	}
 
+	const canLook = () => stage.scene && !stage.isFlat;
+
 	function grab() {
 		stage.move(null);
 		stage.emit('grab');
@@ -68,7 +70,7 @@ export function addGestures(stage) {
 	const listen = (name, listener, options) =>
 		element.addEventListener(
 			name,
-			event => stage.scene && listener(event),
+			event => canLook() && listener(event),
 			options,
 		);
 
@@ -130,7 +132,7 @@ export function addGestures(stage) {
 	addEventListener('keydown', event => {
 		const { key, target, ctrlKey, metaKey, altKey } = event;
 		const isTaken = ctrlKey || metaKey || altKey || target.closest('dialog');
-		if (isTaken || !stage.scene || !(KEY_PANS[key] || KEY_ZOOMS[key])) return;
+		if (isTaken || !canLook() || !(KEY_PANS[key] || KEY_ZOOMS[key])) return;
 		event.preventDefault();
 		grab();
 		if (KEY_ZOOMS[key]) zoomBy(stage, KEY_ZOOMS[key]);

@@ -19,7 +19,14 @@ export const prefersStillness = () =>
  */
 export function createStage(element, source) {
 	const listeners = [];
-	let scenes, shown, leaving, motion, isScheduled, isAheadStale, aheadTimer;
+	let surface,
+		scenes,
+		shown,
+		leaving,
+		motion,
+		isScheduled,
+		isAheadStale,
+		aheadTimer;
 	let ahead = [];
 	let screen = measure();
 
@@ -32,7 +39,11 @@ export function createStage(element, source) {
 	}
 
 	function invalidate() {
-		if (!isScheduled) requestAnimationFrame(frame);
+		if (!isScheduled)
+			requestAnimationFrame(() => {
+				isScheduled = false;
+				frame();
+			});
 		isScheduled = true;
 	}
 
@@ -113,15 +124,14 @@ export function createStage(element, source) {
 		textures.want([[...urgent, ...held], ...ahead]);
 
 		if (!patches.length) return 'absent';
-		if (!canShow)
-			return missing.some(textures.hasFailed) ? 'failed' : 'waiting';
+		if (!canShow && missing.some(textures.hasFailed)) return 'failed';
+		if (!canShow && (leaving || !shown)) return 'waiting';
 		if (leaving) return 'stepping';
 		if (!missing.length) return 'sharp';
 		return missing.every(textures.hasFailed) ? 'patchy' : 'soft';
 	}
 
 	function frame() {
-		isScheduled = false;
 		if (!stage.scene) return;
 		const now = performance.now();
 		if (motion?.(now)) invalidate();
@@ -129,9 +139,9 @@ export function createStage(element, source) {
 		const textures = surface?.textures;
 		const status = textures
 			? draw(textures, now)
-			: surface
-				? 'waiting'
-				: 'flat';
+			: stage.isFlat
+				? 'flat'
+				: 'waiting';
 		if (status !== element.dataset.status) {
 			element.dataset.status = status;
 			stage.emit('status', status);
@@ -146,11 +156,10 @@ export function createStage(element, source) {
 		invalidate();
 	}
 
-	const surface = createSurface(element, invalidate);
 	const stage = {
 		element,
 		invalidate,
-		isFlat: !surface,
+		isFlat: false,
 		preloadsNeighbours: true,
 		sceneOf: id => scenes.get(id),
 		on: (name, listener) => listeners.push([name, listener]),
@@ -158,6 +167,13 @@ export function createStage(element, source) {
 			for (const [wanted, listener] of listeners) {
 				if (wanted === name) listener(detail);
 			}
+		},
+
+		/** Starts WebGL, which takes a while. Without it, the stage `isFlat`. */
+		start() {
+			surface = createSurface(element, invalidate);
+			stage.isFlat = !surface;
+			frame();
 		},
 
 		/** Keeps the scene and the view, if the new tour still has that scene. */
@@ -174,7 +190,7 @@ export function createStage(element, source) {
 		go(sceneId, view, isWalking) {
 			const scene = scenes.get(sceneId) ?? scenes.get(stage.tour.startSceneId);
 			if (!scene) return;
-			stage.emit('leave');
+			if (stage.scene) stage.emit('leave');
 			if (shown && scene.id !== stage.scene?.id) {
 				leaving = { ...shown, isWalking };
 			}

@@ -2,6 +2,8 @@ import { createPainter } from './painter.js';
 import { createTextures } from './textures.js';
 
 const REBUILD_MS = 300;
+// Pixels a point while only a small whole picture is at hand; more would add nothing.
+const ROUGH_RATIO = 0.5;
 
 /**
  * The canvas, its one WebGL context and its textures. A browser need not give
@@ -41,8 +43,13 @@ export function createSurface(element, onChange) {
 
 		/** Paints `{camera, patches, opacity}` layers, unless nothing changed. */
 		show(layers, { width, height, ratio }) {
-			const size = [width, height].map(side => Math.round(side * ratio));
 			const resident = layers.map(({ patches }) => patches.filter(textures.of));
+			const isRough = resident
+				.flat()
+				.every(patch => patch.isWhole || patch.isDecal);
+			const size = [width, height].map(side =>
+				Math.ceil(side * (isRough ? ROUGH_RATIO : ratio)),
+			);
 			const state = JSON.stringify([
 				size,
 				layers.map(({ camera, opacity }) => [
