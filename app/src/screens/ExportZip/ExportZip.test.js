@@ -3,22 +3,34 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import Share from 'react-native-share';
 import * as files from '@/services/files';
-import { requireRoomForZip } from '@/services/tourZip';
+import { planTourZip, requireRoomForZip } from '@/services/tourZip';
 import { TourStore } from '@/store/TourStore';
-import { panorama, seedTour } from '../../../../server/testing/records';
+import { panorama, seedTour, sha256 } from '../../../../server/testing/records';
 import { pathOfUri, phoneDisk } from '../../../testing/phoneDisk';
 import { openTour, press, renderApp } from '../../../testing/renderApp';
 import { extraJobs } from '../../../testing/webPages';
 
 async function openRestoredTour(options) {
 	const photos = [await panorama('red'), await panorama('blue')];
+	const plan = await panorama('white', 600, 400);
 	const { workspace, seeded } = await renderApp({
 		...options,
-		seed: api => seedTour(api, photos),
+		async seed(api) {
+			const made = await seedTour(api, photos);
+			await api.put('floor', {
+				...made.floor,
+				planHash: sha256(plan),
+				planWidthPx: 600,
+				planHeightPx: 400,
+				updatedAt: new Date(Date.now() + 1000).toISOString(),
+			});
+			await api.ok('PUT', `/floors/${made.floor.id}/plan`, plan);
+			return made;
+		},
 	});
 	await openTour(seeded);
 	const tour = workspace.store(TourStore, seeded.tour.id);
-	await waitFor(() => expect(Object.keys(tour.pictures)).toHaveLength(2));
+	await waitFor(() => expect(Object.keys(tour.pictures)).toHaveLength(3));
 	return seeded;
 }
 
@@ -28,7 +40,7 @@ const leftovers = async () =>
 beforeEach(() => Share.open.mockClear());
 
 test('acceptance 9: after the Paywall, the share sheet gets tour.json and one image a scene', async () => {
-	const { scenes } = await openRestoredTour();
+	const { scenes, floor } = await openRestoredTour();
 	await press('Export ZIP');
 	await screen.findByRole('heading', { name: 'Go Pro' });
 	expect(Share.open).not.toHaveBeenCalled();
@@ -39,9 +51,10 @@ test('acceptance 9: after the Paywall, the share sheet gets tour.json and one im
 	expect(url).toMatch(/\/open-house\.zip$/);
 	const zip = unzipSync(new Uint8Array(readFileSync(pathOfUri(url))));
 	const images = scenes.map(({ id }) => `scenes/${id}.jpg`);
-	expect(Object.keys(zip).filter(name => name.endsWith('.jpg'))).toEqual(
-		images,
-	);
+	expect(Object.keys(zip).filter(name => name.endsWith('.jpg'))).toEqual([
+		`plans/${floor.id}.jpg`,
+		...images,
+	]);
 	const tour = JSON.parse(strFromU8(zip['tour.json']));
 	expect(tour.scenes.map(({ image }) => image)).toEqual(images);
 
@@ -83,4 +96,11 @@ test('a ZIP past 4 GB is refused with its size', async () => {
 	await expect(requireRoomForZip({ bytes: 4.3e9 })).rejects.toThrow(
 		/4\.3 GB.*4 GB/,
 	);
+});
+
+test('a photo that is not restored yet is named', async () => {
+	const scenes = [{ id: 'a', name: 'Porch', image: 'key', blurs: [] }];
+	await expect(
+		planTourZip({ scenes, floors: [] }, { has: () => false }),
+	).rejects.toThrow(/Porch is not on this phone/);
 });
