@@ -63,5 +63,5 @@ test('a guided capture survives a restart, and becomes a true picture of the roo
 		heightPx: 2048,
 	});
 	const image = await api.ok('GET', `/scenes/${(await backedUp()).id}/image`);
-	expect(await errorOfStitch(image)).toBeLessThan(5);
+	expect(await errorOfStitch(image)).toBeLessThan(3);
 });

@@ -1,4 +1,11 @@
-import { RADIANS, toAngles, toVector, unrotate, wrapYaw } from './sphere.js';
+import {
+	RADIANS,
+	rotation,
+	toAngles,
+	toVector,
+	unrotate,
+	wrapYaw,
+} from './sphere.js';
 
 // Of a frame's width and height, the share that is not left for overlap.
 const OWN_SHARE = 0.72;
@@ -73,9 +80,9 @@ export function planTargets({ width, height, fov }) {
  * how the screen was turned when the targets were planned.
  */
 export function aimAt(target, attitude, { heading, screenAngle }) {
-	const { rotation, yaw, pitch, roll } = attitude;
+	const { yaw, pitch, roll } = attitude;
 	const goal = { yaw: target.yaw + heading, pitch: target.pitch };
-	const seen = toAngles(unrotate(rotation, toVector(goal)));
+	const seen = toAngles(unrotate(attitude.rotation, toVector(goal)));
 	const isPole = Math.abs(target.pitch) === 90;
 	const place = { right: seen.yaw, up: seen.pitch };
 	if (Math.hypot(seen.yaw, seen.pitch) <= AIM_DEGREES) {
@@ -94,6 +101,15 @@ export function aimAt(target, attitude, { heading, screenAngle }) {
 		return { ...place, advice: turn > 0 ? 'right' : 'left' };
 	}
 	return { ...place, advice: tilt > 0 ? 'up' : 'down' };
+}
+
+/** An attitude as the stitcher's `{yaw, pitch, roll}`, with yaw 0 at `heading`. */
+export function poseOf({ yaw, pitch, rotation: turn }, heading) {
+	// Straight up or down, yaw is arbitrary, and the roll must make up for it.
+	const right = [turn[0], turn[3], turn[6]];
+	const [x, y] = unrotate(rotation({ yaw, pitch }), right);
+	const roll = Math.atan2(-y, x) / RADIANS;
+	return { yaw: wrapYaw(yaw - heading), pitch, roll };
 }
 
 /** The angle of the turn between two attitudes, about whatever axis. */

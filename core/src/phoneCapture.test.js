@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { cameraAttitude, quaternionOfOrientation } from './attitude.js';
 import { bytesSource } from './imageInspection.js';
 import { readLens } from './images/lens.js';
 import {
 	aimAt,
+	degreesBetween,
 	fovOfPhoto,
 	planTargets,
+	poseOf,
 	watchSteadiness,
 } from './phoneCapture.js';
 import { RADIANS, rotation, toVector, unrotate } from './sphere.js';
@@ -93,6 +96,20 @@ test('the advice leads to the target, across north and at the poles', () => {
 	const ceiling = { yaw: 0, pitch: 90 };
 	assert.equal(advice(ceiling, { yaw: 10, pitch: 60 }), 'up');
 	assert.equal(advice(ceiling, { yaw: 10, pitch: 88, roll: 120 }, 90), 'hold');
+});
+
+test('a pose is the same turn as its attitude, also straight up and down', () => {
+	for (const [beta, gamma] of [
+		[0, 0],
+		[180, 0],
+		[1, 2],
+		[120, 9],
+	]) {
+		const at = alpha =>
+			cameraAttitude(quaternionOfOrientation({ alpha, beta, gamma }));
+		const pose = poseOf(at(-70), 30);
+		assert.ok(degreesBetween(held(pose), at(-40)) < 0.001, `beta ${beta}`);
+	}
 });
 
 test('a phone is steady only once it has rested, and a twist restarts the wait', () => {

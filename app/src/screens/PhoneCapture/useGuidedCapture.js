@@ -1,10 +1,10 @@
 import {
 	aimAt,
 	degreesBetween,
+	poseOf,
 	watchSteadiness,
 } from '@tours/core/phoneCapture';
 import { RuleError } from '@tours/core/RuleError';
-import { wrapYaw } from '@tours/core/sphere';
 import { observable, runInAction } from 'mobx';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,8 +85,7 @@ export function useGuidedCapture({ store, camera, lens, onFinish }) {
 				const isJolted =
 					degreesBetween(attitude, readAttitude()) > JOLT_DEGREES;
 				if (isJolted || store.capture !== capture || !camera.current) return;
-				const { yaw, pitch, roll } = attitude;
-				await store.addShot(uri, { yaw: wrapYaw(yaw - heading), pitch, roll });
+				await store.addShot(uri, poseOf(attitude, heading));
 				if (store.isComplete) finish.current();
 			} catch (failure) {
 				pause();
