@@ -8,11 +8,11 @@ const workerUrl = URL.createObjectURL(
 const post = text => window.ReactNativeWebView.postMessage(text);
 
 /** Null if there is no such file. Android's `fetch` refuses `file:` addresses. */
-const readBlob = uri =>
+const readBuffer = uri =>
 	new Promise(resolve => {
 		const request = new XMLHttpRequest();
 		request.open('GET', uri);
-		request.responseType = 'blob';
+		request.responseType = 'arraybuffer';
 		request.onloadend = () =>
 			resolve(request.status < 400 ? request.response : null);
 		request.send();
@@ -27,7 +27,10 @@ function start(request) {
 	worker.onmessage = async ({ data, ports: [reply] }) => {
 		if (!reply) return post(data);
 		const address = data.path.split('/').map(encodeURIComponent).join('/');
-		reply.postMessage(await readBlob(rootUri + address));
+		// Handed over whole: a Blob would outlive the job, until a collection here.
+		const buffer = await readBuffer(rootUri + address);
+		reply.postMessage(buffer, buffer ? [buffer] : []);
+		reply.close();
 	};
 	worker.onerror = ({ message = 'The imaging worker stopped.' }) =>
 		post(JSON.stringify({ type: 'failed', id, error: { message } }));

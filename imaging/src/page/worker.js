@@ -4,7 +4,7 @@ import { bitmapToPixels, pixelsToJpeg } from './canvasPictures.js';
 import { serveJob } from './serveJob.js';
 
 /** Only the page may read `file:` addresses, so it is asked. */
-const readBlob = path =>
+const readBuffer = path =>
 	new Promise((resolve, reject) => {
 		const { port1, port2 } = new MessageChannel();
 		port1.onmessage = ({ data }) =>
@@ -29,7 +29,9 @@ function withBitmap(path, read) {
 	const result = turn.then(async () => {
 		if (decoded?.path !== path) {
 			forget();
-			const bitmap = await createImageBitmap(await readBlob(path)).catch(() => {
+			const bitmap = await createImageBitmap(
+				new Blob([await readBuffer(path)]),
+			).catch(() => {
 				throw unreadablePicture();
 			});
 			decoded = { path, bitmap };
@@ -41,7 +43,7 @@ function withBitmap(path, read) {
 }
 
 const platform = {
-	readBytes: async path => bytesOf(await readBlob(path)),
+	readBytes: async path => new Uint8Array(await readBuffer(path)),
 	readPixels: (path, options) =>
 		withBitmap(path, bitmap => bitmapToPixels(bitmap, options)),
 	sizeOf: path => withBitmap(path, ({ width, height }) => ({ width, height })),
