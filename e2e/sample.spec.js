@@ -18,14 +18,15 @@ test('acceptance 1: a guest walks the sample, with no account and nothing to edi
 	await sharpPicture.waitFor();
 	await expect(page.getByText('A rendered home')).toBeVisible();
 	await expect(page.getByRole('button')).toHaveText(['', 'See Pro', 'Sign in']);
-	const livingRoom = await colourAt(page);
+	const firstView = await colourAt(page);
 
+	await wayTo('Living room').click();
 	await wayTo('Hall').press('Enter');
 	await wayTo('Landing').press('Enter');
 	await expect(wayTo('Bathroom')).toBeAttached();
 	await expect(wayTo('Dining room')).toHaveCount(0);
 	await sharpPicture.waitFor();
-	expect(await colourAt(page)).not.toEqual(livingRoom);
+	expect(await colourAt(page)).not.toEqual(firstView);
 
 	await button(page, 'See Pro').click();
 	await expect(heading(page, /Pro/)).toBeVisible();

@@ -20,7 +20,7 @@ const scene = (key, name, storey, [x, y], heading, opensAt) => ({
 /** `heading` is the bearing of the centre column, `opensAt` of the best view. */
 export const scenes = [
 	scene('living-room', 'Living room', 0, [4.1, 2.9], 203, 252),
-	scene('dining-room', 'Dining room', 0, [7, 3.2], 71, 126),
+	scene('dining-room', 'Dining room', 0, [7, 3.2], 71, 259),
 	scene('kitchen', 'Kitchen', 0, [7.1, 5.6], 338, 70),
 	scene('hall', 'Hall', 0, [2.9, 5.75], 124, 100),
 	scene('landing', 'Landing', 1, [5.45, 6.45], 17, 280),
@@ -28,6 +28,9 @@ export const scenes = [
 	scene('study', 'Study', 1, [7.9, 3], 162, 140),
 	scene('bathroom', 'Bathroom', 1, [8.6, 6.15], 246, 85),
 ];
+
+/** It opens towards the sofa, with the way to the living room in sight. */
+export const startScene = 'dining-room';
 
 /** Each pair is linked both ways. Stairs name the step that each end sees. */
 export const links = [

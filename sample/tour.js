@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { toAngles, wrapYaw } from '@tours/core/sphere';
 import { subtract } from './geometry/vectors.js';
-import { footprint, links, scenes, storeys } from './plan.js';
+import { footprint, links, scenes, startScene, storeys } from './plan.js';
 
 // A hotspot floats this far below the lens that it leads to.
 const HOTSPOT_DROP = 0.6;
@@ -51,7 +51,7 @@ export function sampleRecords(photos) {
 			id: tourId,
 			propertyId: idOf('property'),
 			title: 'Lake House',
-			startSceneId: idOf(scenes[0].key),
+			startSceneId: idOf(startScene),
 			isSample: true,
 		},
 		entries: [

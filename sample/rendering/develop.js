@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-const MIDDLE_BRIGHTNESS = 0.58;
+const MIDDLE_BRIGHTNESS = 0.64;
 const KNEE = 0.5;
 const WHITE_BALANCE = [0.97, 1, 1.05];
 
@@ -34,6 +34,6 @@ export async function develop({ key, width, height }, folder, file) {
 	}
 	await sharp(pixels, { raw: { width, height, channels: 3 } })
 		.flip()
-		.jpeg({ quality: 90, mozjpeg: true })
+		.jpeg({ quality: 86, mozjpeg: true })
 		.toFile(file);
 }

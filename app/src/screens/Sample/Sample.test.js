@@ -36,7 +36,7 @@ test('acceptance 1: a guest walks the sample offline, with nothing to edit', asy
 	}
 
 	const start = tour.scenes.find(({ id }) => id === resume.sceneId);
-	expect(start.name).toBe('Living room');
+	expect(start.name).toBe('Dining room');
 	const [{ targetSceneId }] = start.hotspots;
 	post({ type: 'scene', sceneId: targetSceneId });
 
