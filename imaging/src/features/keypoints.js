@@ -93,13 +93,14 @@ function collectBlobs(levels, level, zoom, responses, blobs) {
 		const size = sigma * SIZE_STEP ** parabolaTop(finer, peak, coarser);
 		const across = parabolaTop(responses[i - 1], peak, responses[i + 1]);
 		const down = parabolaTop(responses[i - width], peak, responses[i + width]);
+		const contrast = Math.sqrt(peak) * sigma * sigma;
 		blobs.push({
 			x: ((i % width) + across) * zoom,
 			y: (Math.floor(i / width) + down) * zoom,
 			size: size * zoom,
 			dark: trace > 0,
-			contrast: Math.sqrt(peak) * sigma * sigma,
-			strength: Math.sqrt(peak) * sigma * sigma * (size * zoom) ** 0.5,
+			contrast,
+			strength: contrast * Math.sqrt(size * zoom),
 			image: levels[level - 1],
 			zoom,
 		});
@@ -143,8 +144,9 @@ function strongestSpreadOut(blobs, count) {
 
 /**
  * Up to `count` keypoints of a grey image, strongest first, among those that
- * `allowed` accepts: `points` ({x, y, size, dark}, in pixels) and their
- * `descriptors`. Descriptors are upright: they tolerate a turn of about 15°.
+ * `allowed` accepts: `points` ({x, y, size, dark, contrast}) and their
+ * `descriptors`. `octaves: 1` finds only the smallest.
+ * Descriptors are upright: they tolerate a turn of about 15°.
  */
 export function findKeypoints(
 	image,

@@ -73,10 +73,10 @@ function compareWithRange(a, i, b, start, end, toA, toB) {
 }
 
 /**
- * Mutual nearest neighbours between two lists of descriptors, as
- * `{indexA, indexB, distance, ratio}`. `ratio` is the distance over the
- * runner-up's: the lower, the surer. `ranges`, if given, holds for each of `a`
- * the start and the end of the part of `b` to search.
+ * The nearest of `b` to each descriptor of `a`, as `{indexA, indexB, distance,
+ * ratio}`. `ratio` is the distance over that of the closest rivals on both
+ * sides: the lower, the surer. `ranges`, if given, holds for each of `a` the
+ * start and the end of the part of `b` to search.
  */
 export function matchDescriptors(a, b, { maxRatio = 0.8, ranges } = {}) {
 	const countA = a.length / DESCRIPTOR_WORDS;
@@ -91,9 +91,11 @@ export function matchDescriptors(a, b, { maxRatio = 0.8, ranges } = {}) {
 	const matches = [];
 	for (let indexA = 0; indexA < countA; indexA++) {
 		const indexB = toA.index[indexA];
-		if (indexB < 0 || toB.index[indexB] !== indexA) continue;
+		if (indexB < 0) continue;
 		const distance = toA.best[indexA];
-		const ratio = distance / Math.min(toA.second[indexA], toB.second[indexB]);
+		const isMutual = toB.index[indexB] === indexA;
+		const rivalInA = (isMutual ? toB.second : toB.best)[indexB];
+		const ratio = distance / Math.sqrt(toA.second[indexA] * rivalInA);
 		if (ratio < maxRatio) matches.push({ indexA, indexB, distance, ratio });
 	}
 	return matches;

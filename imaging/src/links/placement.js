@@ -6,10 +6,10 @@
 // runs at y + turn on its group's plan. Lengths are camera heights.
 import { wrap } from './angles.js';
 
-const LEAST_EVIDENCE = -4;
+const LEAST_EVIDENCE = -2.5;
 const HEADING_SLACK = 0.15;
 // The log-odds that a pose gains by agreeing with a plan made without it.
-export const AGREEMENT = 2.5;
+export const AGREEMENT = 1;
 // Cameras that a join puts this close would have shared a view.
 const CLOSE = 1.2;
 const UNSEEN_NEIGHBOUR = 2;

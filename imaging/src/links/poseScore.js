@@ -9,8 +9,8 @@
 // the ratio roughly. A match scores by how well one ratio explains all three.
 import { matchWeight } from './poseEvidence.js';
 
-const ANGLE_NOISE = 0.004;
-const NOISE_PER_SIZE = 0.25;
+const ANGLE_NOISE = 0.0028;
+const NOISE_PER_SIZE = 0.18;
 const RATIO_NOISE = 0.13;
 const MAX_MISFIT = 9;
 const CELL = (5 * Math.PI) / 180;
@@ -43,8 +43,8 @@ export function toPoint(match) {
 		sizeTrust: 1 / (RATIO_NOISE * sizeRatio) ** 2,
 		cellA: cellOf(yawA, slopeA),
 		cellB: cellOf(yawB, slopeB),
-		misfit: 0.5,
-		parallax: 0.5,
+		misfit: Infinity,
+		parallax: NaN,
 	};
 }
 
@@ -80,7 +80,7 @@ export function fitPoints(points, { direction, heading, tiltX, tiltZ, climb }) {
 		p.parallax = aheadA - ratio * aheadB;
 		p.misfit =
 			p.parallax < -0.02
-				? 1e6
+				? Infinity
 				: p.sideTrust * side * side +
 					p.heightTrust * height * height +
 					p.sizeTrust * size * size;
@@ -101,6 +101,7 @@ export function scorePose(points, pose) {
 		if (p.misfit >= MAX_MISFIT) continue;
 		// Each further point in a cell counts less, so that one rug cannot win alone.
 		const crowd = Math.max(++crowdsInA[p.cellA], ++crowdsInB[p.cellB]);
+		// A far point fits any direction, so it says little.
 		const nearness = Math.min(1, 0.3 + Math.abs(p.parallax) * 4);
 		score +=
 			(p.weight * (1 - p.misfit / MAX_MISFIT) * nearness) / (crowd * crowd);

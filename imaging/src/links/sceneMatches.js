@@ -6,7 +6,8 @@ import { matchDescriptors } from '../features/matching.js';
 
 import { countSupport } from './matchSupport.js';
 
-const MAX_RATIO = 0.95;
+// Loose: the pose, not the descriptor, tells true matches from false.
+const MAX_RATIO = 1.05;
 const HEIGHT_SLACK = 0.3;
 const LEVEL_ERROR = 0.02;
 
@@ -39,7 +40,7 @@ function matchGroups(a, b, descriptorsOfB) {
 		({ indexA, indexB, ratio, distance }) => ({
 			surface: a.surface,
 			face: a.turn,
-			contrast: Math.log(Math.min(a.contrast[indexA], b.contrast[indexB])),
+			contrast: Math.min(a.contrast[indexA], b.contrast[indexB]),
 			support: 0,
 			ratio,
 			distance,

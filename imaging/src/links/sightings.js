@@ -3,10 +3,13 @@ import { toAngles, unrotate } from '@tours/core/sphere';
 import { poseGap } from './angles.js';
 import { AGREEMENT, agrees, placeScenes, poseBetween } from './placement.js';
 
+// All odds are log-odds.
 const CONFIDENT_ODDS = 0;
+const TRUSTED_OVER_PLAN = -1;
 const NEXT_IN_ORDER = 1;
 // A pose has both cameras at about one height, which two floors rarely allow.
 const OTHER_FLOOR = -15;
+const MOST_LEAN = 0.13;
 const RIVAL_GAP = 0.45;
 
 /** The log-odds of a pose against its clear rivals, and against no shared view. */
@@ -33,8 +36,12 @@ function judgePair({ a, b, poses }, places, join) {
 	const planned = poseBetween(places[a], places[b]);
 	const pose = poses.find(own => agrees(own, planned));
 	const odds = pose ? pose.evidence + AGREEMENT : -Infinity;
-	return { pose: odds > -2 ? pose : planned, odds };
+	return { pose: odds > TRUSTED_OVER_PLAN ? pose : planned, odds };
 }
+
+// People put a hotspot on the door more than on the camera behind it.
+const towardsOpening = angle =>
+	Math.max(-MOST_LEAN, Math.min(MOST_LEAN, angle * 0.3));
 
 /** A hotspot sits at about waist height where the other camera stood. */
 function pointAt(frame, yaw, distance) {
@@ -43,7 +50,7 @@ function pointAt(frame, yaw, distance) {
 }
 
 /**
- * A best guess for each pair: `{a, b, pointA, pointB, distance, odds, confident}`,
+ * A best guess for each pair: `{a, b, pointA, pointB, distance, odds, confident, consecutive}`,
  * where `pointA` is where scene `a` sees scene `b`, in its image's frame.
  * `rooms` are the scenes' `{frame, floorId}`, in the tour's order.
  */
@@ -64,15 +71,21 @@ export function findSightings(rooms, solvedPairs) {
 		const { a, b } = pair;
 		const { pose, odds } = judgePair(pair, places, joinOf.get(pair));
 		if (!pose) return [];
-		const { direction, heading, distance } = pose;
+		const { direction, heading, distance, lean = [0, 0] } = pose;
+		const [towardsA, towardsB] = lean.map(towardsOpening);
 		return {
 			a,
 			b,
-			pointA: pointAt(rooms[a].frame, direction, distance),
-			pointB: pointAt(rooms[b].frame, direction + heading + Math.PI, distance),
+			pointA: pointAt(rooms[a].frame, direction + towardsA, distance),
+			pointB: pointAt(
+				rooms[b].frame,
+				direction + heading + Math.PI + towardsB,
+				distance,
+			),
 			distance,
 			consecutive: Math.abs(a - b) === 1,
-			odds: Math.max(-20, odds),
+			// JSON has no infinity.
+			odds: Math.max(-99, odds),
 			confident: odds > CONFIDENT_ODDS,
 		};
 	});

@@ -9,8 +9,7 @@ const round = value => Math.round(value * 1000) / 1000;
 
 /**
  * The likeliest poses of scene B from scene A, best first, each
- * `{direction, heading, distance, evidence}`. `distance` is in camera heights;
- * `evidence` is the log-odds of the pose against the two sharing no view.
+ * `{direction, heading, distance, lean, evidence}` (see poseScore and poseEvidence).
  */
 export function solvePair(sceneA, sceneB) {
 	const poses = searchPoses(matchScenes(sceneA, sceneB));
@@ -20,10 +19,11 @@ export function solvePair(sceneA, sceneB) {
 				!poses.slice(0, i).some(better => poseGap(better, pose) < SAME_POSE),
 		)
 		.slice(0, KEPT_POSES)
-		.map(({ direction, heading, distance, score }) => ({
+		.map(({ direction, heading, distance, lean, evidence }) => ({
 			direction: round(direction),
 			heading: round(heading),
 			distance: round(distance),
-			evidence: round(score),
+			lean: lean.map(round),
+			evidence: round(evidence),
 		}));
 }

@@ -2,8 +2,10 @@
 // doorway: two rooms that see each other across a hall are linked through it.
 import { wrapYaw } from '@tours/core/sphere';
 
-const LEAST_ODDS = 1;
-const EXTRA_ODDS = 12;
+const LEAST_ODDS = 0.5;
+const EXTRA_ODDS = 8;
+// In camera heights. People do not link rooms farther apart without need.
+const EXTRA_REACH = 3;
 const HOTSPOT_GAP = 40;
 
 class Groups {
@@ -25,7 +27,7 @@ class Groups {
 }
 
 const merit = ({ consecutive, odds, distance }) =>
-	Math.log(odds + 2) - 1 * Math.log(distance) + (consecutive ? 0.3 : 0);
+	((odds + 2) / distance) * (consecutive ? 1.35 : 1);
 
 /**
  * The shortest, surest links that connect the scenes, then very sure ones that
@@ -63,8 +65,13 @@ export function chooseSuggestions(sightings, links = []) {
 		if (groups.join(sighting.a, sighting.b)) choose(sighting);
 	}
 	for (const sighting of candidates) {
-		const { a, b, pointA, pointB, odds } = sighting;
-		if (odds > EXTRA_ODDS && isFree(a, pointA) && isFree(b, pointB))
+		const { a, b, pointA, pointB, odds, distance } = sighting;
+		if (
+			odds > EXTRA_ODDS &&
+			distance < EXTRA_REACH &&
+			isFree(a, pointA) &&
+			isFree(b, pointB)
+		)
 			choose(sighting);
 	}
 	return [...chosen];
