@@ -29,6 +29,13 @@ export const ask = dialog => open({ ...dialog, kind: 'ask' });
  */
 export const choose = dialog => open({ ...dialog, kind: 'choose' });
 
+/** Withdraws every question and notice, as when their account has left. */
+export function dismissDialogs() {
+	const dialogs = runInAction(() => dialogQueue.clear());
+	dialogs.forEach(dialog => dialog.resolve(null));
+	Toast.hide();
+}
+
 export const messageOf = error =>
 	i18next.t(`errors:${error.code}`, { ...error.details, defaultValue: '' }) ||
 	error.message ||

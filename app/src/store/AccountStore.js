@@ -4,6 +4,7 @@ import { deleteUser } from '@/services/api/account/deleteUser';
 import { exchangeCode } from '@/services/api/auth/exchangeCode';
 import { revokeTokens } from '@/services/api/auth/revokeTokens';
 import { serverClient } from '@/services/api/client';
+import { dismissDialogs } from '@/services/dialogs';
 import { queryClient } from '@/services/queryClient';
 import { newSignInAttempt, queryOf } from '@/services/signInAttempt';
 import {
@@ -125,6 +126,7 @@ export class AccountStore {
 		workspace?.session.end();
 		this.#vault.remove('session');
 		if (erasing) this.#write('erasing', erasing);
+		dismissDialogs();
 		this.show({ workspace: null, nextRoute: null, error });
 		const finish = async earlier => {
 			await earlier;

@@ -41,7 +41,7 @@ export class Session {
 		);
 	}
 
-	/** Runs `call(headers)`, and once more with a fresh token after a 401. */
+	/** Runs `call(headers)`. A 401 refreshes the token; a second ends the session. */
 	async authorize(call) {
 		const callWith = ({ accessToken }) => {
 			if (this.#hasEnded) throw expired();
@@ -54,7 +54,9 @@ export class Session {
 			if (error.status !== 401) throw error;
 		}
 		if (tokens === this.#tokens) await this.#refreshOnce();
-		return callWith(this.#tokens);
+		return callWith(this.#tokens).catch(error => {
+			throw error.status === 401 ? this.#expire() : error;
+		});
 	}
 
 	/** Stops all further calls, and gives the token that the server should revoke. */
@@ -81,8 +83,12 @@ export class Session {
 		} catch (error) {
 			// A timeout or a 5xx is no verdict on the session.
 			if (!error.isRefusal) throw error;
-			if (!this.#hasEnded) this.#events.onExpired();
-			throw expired();
+			throw this.#expire();
 		}
+	}
+
+	#expire() {
+		if (!this.#hasEnded) this.#events.onExpired();
+		return expired();
 	}
 }

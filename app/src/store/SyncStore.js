@@ -82,9 +82,12 @@ export class SyncStore {
 		return byId;
 	}
 
+	get sendFailure() {
+		return this.pending.find(item => item.error && !item.isHidden)?.error;
+	}
+
 	get failure() {
-		const failed = this.pending.find(item => item.error && !item.isHidden);
-		return failed?.error ?? this.pullError ?? this.restoreError;
+		return this.sendFailure ?? this.pullError ?? this.restoreError;
 	}
 
 	/** The spec's syncState of a property or tour, or with no id, of them all. */
@@ -106,10 +109,9 @@ export class SyncStore {
 		await this.#readQueue();
 		this.#cleanUps = [
 			records.subscribe((entries, { isLocal }) => {
-				if (!isLocal) return;
-				this.#readQueue();
+				if (isLocal) this.#readQueue();
 				if (this.failure && entries.some(freesRoom)) this.retry();
-				else this.#lanes.records.wake();
+				else if (isLocal) this.#lanes.records.wake();
 			}),
 			onlineManager.subscribe(isOnline => {
 				this.set({ isOnline });

@@ -41,6 +41,17 @@ async function addProperty(name) {
 	await press('Back');
 }
 
+async function addPhoto(workspace, colour) {
+	const bytes = await panorama(colour);
+	const path = files.scratchPath('jpg');
+	const writer = await files.openWriter(path);
+	await writer.write(bytes);
+	await writer.close();
+	const images = workspace.store(SceneImageStore);
+	const { imageHash } = await images.add({ uri: files.uriOf(path) });
+	return { bytes, imageHash };
+}
+
 test('acceptance 7: an edit made offline survives a restart, uses no tries, and syncs on reconnecting', async () => {
 	const { api } = await renderApp();
 	phoneNetwork.setOnline(false);
@@ -82,38 +93,47 @@ test('a record is marked after five failed tries, holds up no other, and Retry s
 	expect(await namesOnServer(api)).toEqual(['Lucky', 'Unlucky']);
 });
 
-test('a tour that the server refuses stays on the phone, explained, and goes up with Pro', async () => {
-	const { api, workspace } = await renderApp();
-	await addProperty('Elm Street');
-	await screen.findByText('Synced');
-	const resume = workspace.store(SyncStore).pause();
-	await workspace.store(SyncStore).syncNow();
-	const [property] = workspace.store(PropertyStore).all;
-	const tourId = await workspace.store(TourListStore).create(property.id);
-	await seedTour(api, [], { name: 'From the tablet' });
-	resume();
+test.each([
+	['with Pro', api => api.goPro()],
+	[
+		'once the other is deleted elsewhere',
+		(api, { tour }) =>
+			api.put('tour', {
+				...tour,
+				updatedAt: undefined,
+				deletedAt: tour.updatedAt,
+			}),
+	],
+])(
+	'a tour that the server refuses stays on the phone, explained, and goes up %s',
+	async (_, makeRoom) => {
+		const { api, workspace } = await renderApp();
+		await addProperty('Elm Street');
+		await screen.findByText('Synced');
+		const resume = workspace.store(SyncStore).pause();
+		await workspace.store(SyncStore).syncNow();
+		const [property] = workspace.store(PropertyStore).all;
+		const tourId = await workspace.store(TourListStore).create(property.id);
+		const other = await seedTour(api, [], { name: 'From the tablet' });
+		resume();
 
-	await screen.findByText(/not backed up.*one tour at a time/);
-	expect(workspace.store(TourListStore).get(tourId)).toBeTruthy();
+		await screen.findByText(/not backed up.*one tour at a time/);
+		expect(workspace.store(TourListStore).get(tourId)).toBeTruthy();
 
-	await api.goPro();
-	await workspace.store(SyncStore).syncNow();
-	await waitFor(() =>
-		expect(workspace.store(SyncStore).stateOf()).toBe('synced'),
-	);
-	expect(await namesOnServer(api)).toContain('Ground floor');
-});
+		await makeRoom(api, other);
+		await workspace.store(SyncStore).syncNow();
+		await waitFor(() =>
+			expect(workspace.store(SyncStore).stateOf()).toBe('synced'),
+		);
+		const { records } = await api.ok('GET', '/sync');
+		expect(records.map(({ record }) => record.tourId)).toContain(tourId);
+	},
+);
 
 test('a photo goes up once, though its reply is lost and two scenes use it', async () => {
 	const { api, workspace, seeded } = await renderApp({ seed: seedTour });
 	const sync = workspace.store(SyncStore);
-	const bytes = await panorama('teal');
-	const writer = await files.openWriter('scratch/photo.jpg');
-	await writer.write(bytes);
-	await writer.close();
-	const { imageHash } = await workspace
-		.store(SceneImageStore)
-		.add({ uri: files.uriOf('scratch/photo.jpg') });
+	const { bytes, imageHash } = await addPhoto(workspace, 'teal');
 
 	const { uploadAsync } = UploadTask.prototype;
 	const upload = jest
@@ -133,6 +153,55 @@ test('a photo goes up once, though its reply is lost and two scenes use it', asy
 	const stored = await api.ok('GET', `/scenes/${scenes[1].id}/image`);
 	expect(stored.equals(bytes)).toBe(true);
 	upload.mockRestore();
+});
+
+test.each(['before', 'after'])(
+	'a photo replaced just %s the old one arrives is still backed up',
+	async moment => {
+		const { api, workspace, seeded } = await renderApp({ seed: seedTour });
+		const sync = workspace.store(SyncStore);
+		const old = await addPhoto(workspace, 'teal');
+		const replacement = await addPhoto(workspace, 'navy');
+		const scene = make.scene(seeded.floor);
+		const show = ({ imageHash }) =>
+			workspace.records.save([
+				{ type: 'scene', record: { ...scene, imageHash } },
+			]);
+		const replace = () => show(replacement).then(() => sync.syncNow());
+
+		const { uploadAsync } = UploadTask.prototype;
+		const upload = jest
+			.spyOn(UploadTask.prototype, 'uploadAsync')
+			.mockImplementationOnce(async function overtaken() {
+				if (moment === 'before') await replace();
+				const reply = await uploadAsync.call(this);
+				if (moment === 'after') await replace();
+				return reply;
+			});
+		await show(old);
+
+		await waitFor(() => expect(upload).toHaveBeenCalled());
+		await waitFor(() => expect(sync.stateOf()).not.toBe('syncing'));
+		upload.mockRestore();
+		expect(sync.stateOf()).toBe('synced');
+		const stored = await api.ok('GET', `/scenes/${scene.id}/image`);
+		expect(stored.equals(replacement.bytes)).toBe(true);
+	},
+);
+
+test('a 401 that a refresh does not cure returns to Sign-in, with no question left open', async () => {
+	const { workspace } = await renderApp();
+	await press('Account');
+	await press('Delete account');
+	await screen.findByText('Delete your account?');
+	const stopRefusing = intercept(
+		({ url }) => url.includes('/sync') && new Response('', { status: 401 }),
+	);
+	workspace.store(SyncStore).syncNow();
+
+	await screen.findByText(/Your session has expired/);
+	stopRefusing();
+	expect(screen.queryByText('Delete your account?')).toBeNull();
 });
 
 test('after a session expires, a second account sees and uploads nothing of the first', async () => {

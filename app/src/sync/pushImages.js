@@ -25,15 +25,22 @@ export async function pushImages(context) {
 		const item = await findNext();
 		if (!item) break;
 		const { type, id } = item;
-		const record = await records.get(type, id);
-		const key = imageKeyOf(type, record);
+		const keyNow = async () => imageKeyOf(type, await records.get(type, id));
+		const key = await keyNow();
+		// A photo replaced on its way has left its place in the queue to the new one.
+		const isReplaced = async () => (await keyNow()) !== key;
 		const { waitMs } = await attempt(context, item, async () => {
 			// Otherwise another device has the photo, and will send it.
 			if (images.has(key)) {
 				const path = images.originalPath(key);
-				await uploadImage(session, { type, id, path, signal });
+				await uploadImage(session, { type, id, path, signal }).catch(
+					async error => {
+						if (!(await isReplaced())) throw error;
+					},
+				);
 			}
-			await dequeue(database, 'image', [{ type, record }]);
+			if (await isReplaced()) return;
+			await dequeue(database, 'image', [{ type, record: { id } }]);
 		});
 		if (waitMs) return waitMs;
 	}

@@ -15,10 +15,11 @@ export const SyncNotice = observer(function SyncNotice({ id }) {
 	const failure = id ? sync.failureOf(id) : sync.failure;
 
 	if (failure) {
+		const kind = id || sync.sendFailure ? 'failed' : 'fetchFailed';
 		return (
 			<Notice
 				tone="danger"
-				text={t('failed', { reason: messageOf(failure) })}
+				text={t(kind, { reason: messageOf(failure) })}
 				action={{ title: t('retry'), onPress: () => sync.retry() }}
 			/>
 		);
