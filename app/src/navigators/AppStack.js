@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { CrashGuard } from '@/components/template';
 import * as screens from '@/screens';
 import { useAccount, WorkspaceContext } from '@/store';
 import { SyncStore } from '@/store/SyncStore';
@@ -23,6 +24,8 @@ const screenOptions = {
 	// A swipe from the edge would fight the drag of a panorama or a map.
 	gestureResponseDistance: 16,
 };
+
+const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
 
 function firstRoutes({ workspace, nextRoute, error }) {
 	if (workspace)
@@ -50,7 +53,7 @@ function Routes({ account, workspace }) {
 				documentTitle={{ enabled: false }}
 				onStateChange={noteOpenTour}
 			>
-				<Stack.Navigator screenOptions={screenOptions}>
+				<Stack.Navigator screenOptions={screenOptions} screenLayout={guarded}>
 					{Object.entries(screens)
 						.filter(([name]) => isOffered(name))
 						.map(([name, component]) => (

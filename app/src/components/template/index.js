@@ -1,3 +1,4 @@
+export { CrashGuard } from './CrashGuard/CrashGuard';
 export { DialogHost } from './DialogHost/DialogHost';
 export { EmptyReview } from './EmptyReview/EmptyReview';
 export { LaunchGate } from './LaunchGate/LaunchGate';
