@@ -20,24 +20,23 @@ import { openSubscriptionPage } from '@/services/subscriptionPage';
 import { useAccount, useStore, useWorkspace } from '@/store';
 import { MediaStore } from '@/store/MediaStore';
 import { SyncStore } from '@/store/SyncStore';
+import { space } from '@/theme';
+import { readDeviceOnly } from './readDeviceOnly';
 import { SignOutSheet } from './SignOutSheet';
 
 export const Account = observer(function Account({ navigation }) {
 	const { t } = useTranslation('account');
 	const account = useAccount();
-	const { session, records, database } = useWorkspace();
+	const workspace = useWorkspace();
+	const { session, records } = workspace;
 	const { pending } = useStore(SyncStore);
 	const media = useStore(MediaStore);
 	const [deviceOnly, setDeviceOnly] = useState(null);
 	const { user } = session;
 	const hasPro = isPro(user, records.now());
 
-	async function askToSignOut() {
-		const { unsaved } = await database.first(
-			'SELECT count(*) AS unsaved FROM pending_scenes',
-		);
-		setDeviceOnly({ media: await media.countAll(), unsaved });
-	}
+	const askToSignOut = () =>
+		readDeviceOnly(workspace).then(setDeviceOnly, notifyError);
 
 	function answerSignOut(answer) {
 		setDeviceOnly(null);
@@ -64,11 +63,7 @@ export const Account = observer(function Account({ navigation }) {
 			title={t('title')}
 			actions={
 				<>
-					<Button
-						grow
-						title={t('signOut')}
-						onPress={() => askToSignOut().catch(notifyError)}
-					/>
+					<Button grow title={t('signOut')} onPress={askToSignOut} />
 					{!hasPro && (
 						<Button
 							grow
@@ -97,8 +92,9 @@ export const Account = observer(function Account({ navigation }) {
 							? t('waiting', { count: pending.length })
 							: t('backedUp')
 					}
-					trailing={<SyncBadge />}
-				/>
+				>
+					<SyncBadge style={{ marginTop: space.xs }} />
+				</Row>
 				<Row
 					title={t('agent')}
 					detail={user.agent?.name || t('agentEmpty')}

@@ -2,9 +2,15 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { insertPendingScene } from '@/database/pendingScenes';
+import * as files from '@/services/files';
 import { openVault } from '@/services/vault';
+import { PhoneCaptureStore } from '@/store/PhoneCaptureStore';
+import { PresetStore } from '@/store/PresetStore';
+import { PublishQueueStore } from '@/store/PublishQueueStore';
 import { panorama, seedTour } from '../../../../server/testing/records';
 import { phoneDisk } from '../../../testing/phoneDisk';
+import { phoneNetwork } from '../../../testing/phoneNetwork';
 import { launchApp, press, renderApp, type } from '../../../testing/renderApp';
 
 const seed = async api => seedTour(api, [await panorama('teal')]);
@@ -30,6 +36,42 @@ test('Account shows the plan, keeps contact details, and opens the store', async
 	expect(Linking.openURL).toHaveBeenCalledWith(
 		'https://apps.apple.com/account/subscriptions',
 	);
+});
+
+test('sign-out lists the unfinished work that only this phone holds', async () => {
+	const { workspace, seeded } = await renderApp({ seed: seedTour });
+	const tourId = seeded.tour.id;
+	await screen.findByText('1 tour');
+	await press('Account');
+	await press('Sign out');
+	await screen.findByText('Sign out now');
+	expect(screen.queryByText(/will be lost/)).toBeNull();
+	await press('Cancel');
+	await waitFor(() => expect(screen.queryByText('Sign out?')).toBeNull());
+
+	phoneNetwork.setOnline(false);
+	const writer = await files.openWriter('scratch/shot.jpg');
+	await writer.write(await panorama('teal', 400, 300));
+	await writer.close();
+	const uri = files.uriOf('scratch/shot.jpg');
+	const capture = workspace.store(PhoneCaptureStore, tourId);
+	await capture.begin({ uri, lensKind: 'wide', screenAngle: 0 });
+	await capture.addShot(uri, { yaw: 0, pitch: 0, roll: 0 });
+	await insertPendingScene(workspace.database, tourId, { id: 'a' });
+	await insertPendingScene(workspace.database, 'a deleted tour', { id: 'b' });
+	await workspace.store(PublishQueueStore).add(tourId);
+	await workspace
+		.store(PresetStore)
+		.save(null, { name: 'Brochure', longSide: 3000, shortSide: 2000 });
+
+	await press('Sign out');
+	const list = await screen.findByText(/will be lost/);
+	expect(list.props.children.split('\n').slice(1)).toEqual([
+		'• 1 scene not yet saved to Open house (Elm Street)',
+		'• An unfinished capture of 1 photo for Open house (Elm Street)',
+		'• Your request to publish Open house (Elm Street)',
+		'• 1 photo preset that you made or changed',
+	]);
 });
 
 test('a sign-out that a crash cut short is finished at the next launch', async () => {

@@ -45,6 +45,7 @@ const Backup = observer(function Backup() {
 				<Button
 					tone="action"
 					title={t('finishBackup')}
+					disabled={!sync.isOnline}
 					onPress={() => sync.retry()}
 				/>
 			)}
@@ -54,12 +55,13 @@ const Backup = observer(function Backup() {
 
 /** Lists what would be lost. `onAnswered` gets 'signOut', 'share' or null. */
 export const SignOutSheet = observer(function SignOutSheet({
-	deviceOnly: { media, unsaved },
+	deviceOnly: { media, others },
 	onAnswered,
 }) {
 	const { t } = useTranslation('account');
 	const isBackedUp = useWorkspace().store(SyncStore).pending.length === 0;
 	const [answer, setAnswer] = useState(undefined);
+	const lines = others.map(item => `• ${t(`other.${item.kind}`, item)}`);
 
 	return (
 		<Sheet
@@ -79,7 +81,6 @@ export const SignOutSheet = observer(function SignOutSheet({
 				</>
 			}
 		>
-			<Text>{t('signOutText')}</Text>
 			{media > 0 && (
 				<Notice
 					tone="attention"
@@ -87,13 +88,11 @@ export const SignOutSheet = observer(function SignOutSheet({
 					action={{ title: t('share'), onPress: () => setAnswer('share') }}
 				/>
 			)}
-			{unsaved > 0 && (
-				<Notice
-					tone="attention"
-					text={t('unsavedScenes', { count: unsaved })}
-				/>
+			{others.length > 0 && (
+				<Notice tone="attention" text={[t('others'), ...lines].join('\n')} />
 			)}
 			{!isBackedUp && <Backup />}
+			<Text>{t('signOutText')}</Text>
 		</Sheet>
 	);
 });

@@ -83,16 +83,6 @@ export const Paywall = observer(function Paywall({ navigation, route }) {
 		<Page scroll title={t('title')} actions={actions}>
 			{Boolean(problem) && <Notice tone="attention" text={problem} />}
 			{reason && <Text variant="strong">{t(`reason.${reason}`)}</Text>}
-			<View>
-				{Object.entries(benefits).map(([key, icon]) => (
-					<Row
-						key={key}
-						icon={icon}
-						title={t(key)}
-						detail={t(`${key}Detail`)}
-					/>
-				))}
-			</View>
 			{offers.isPending && <Spinner />}
 			{offers.data && (
 				<Offers
@@ -108,6 +98,16 @@ export const Paywall = observer(function Paywall({ navigation, route }) {
 					action={{ title: t('retry'), onPress: () => offers.refetch() }}
 				/>
 			)}
+			<View>
+				{Object.entries(benefits).map(([key, icon]) => (
+					<Row
+						key={key}
+						icon={icon}
+						title={t(key)}
+						detail={t(`${key}Detail`)}
+					/>
+				))}
+			</View>
 			<SmallPrint />
 		</Page>
 	);

@@ -6,7 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, Field, IconButton, Spinner } from '@/components/atoms';
 import {
 	EmptyState,
@@ -86,9 +86,11 @@ export const Properties = observer(function Properties({ navigation }) {
 				/>
 			}
 		>
-			<SyncNotice />
-			<GraceNotice />
-			<LeftoverMedia />
+			<ScrollView style={styles.notices}>
+				<SyncNotice />
+				<GraceNotice />
+				<LeftoverMedia />
+			</ScrollView>
 			{properties.all.length > 0 && (
 				<Field
 					hideLabel

@@ -29,7 +29,11 @@ export function PropertyEditor({ navigation, route }) {
 	const releaseGuard = useLeaveGuard(formState.isDirty);
 
 	async function save(fields) {
-		const savedId = await properties.save(propertyId, fields);
+		// If another device has deleted it meanwhile, this later edit wins.
+		const savedId = await properties.save(propertyId, {
+			...fields,
+			deletedAt: null,
+		});
 		releaseGuard();
 		if (propertyId) navigation.goBack();
 		else navigation.replace('PropertyDetail', { propertyId: savedId });

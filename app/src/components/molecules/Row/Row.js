@@ -10,6 +10,7 @@ export function Row({
 	leading,
 	trailing,
 	danger = false,
+	children,
 	...props
 }) {
 	const color = danger ? 'danger' : 'ink';
@@ -26,6 +27,7 @@ export function Row({
 						{detail}
 					</Text>
 				)}
+				{children}
 			</View>
 			{trailing}
 		</Frame>

@@ -16,8 +16,8 @@ const looks = {
 };
 
 /** The backup of a property or tour; with no `id`, of the whole account. */
-export const SyncBadge = observer(function SyncBadge({ id }) {
+export const SyncBadge = observer(function SyncBadge({ id, style }) {
 	const { t } = useTranslation('sync');
 	const state = useStore(SyncStore).stateOf(id);
-	return <Badge title={t(state)} {...looks[state]} />;
+	return <Badge title={t(state)} style={style} {...looks[state]} />;
 });
