@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { publish } from '../server/testing/publishing.js';
 import { make, sha256 } from '../server/testing/records.js';
+import { button } from './support/flows.js';
 import { colours } from './support/pictures.js';
 
 /** Red ahead, yellow to the right, blue behind and green to the left. */
@@ -88,6 +89,19 @@ export async function publishRooms(api, rooms, { plan, ...tourFields } = {}) {
 
 export const whenSharp = frame =>
 	frame.locator('.stage[data-status=sharp]').waitFor();
+
+export async function openSharp(page, url) {
+	await page.goto(url);
+	await button(page, 'Rooms').waitFor();
+	await whenSharp(page);
+}
+
+export async function spreadOnScreen(page, clip) {
+	const { channels } = await sharp(await page.screenshot({ clip }))
+		.removeAlpha()
+		.stats();
+	return Math.max(...channels.map(({ min, max }) => max - min));
+}
 
 /** One finger's path, or two fingers' paths, as real touch events. */
 export async function swipe(page, ...paths) {

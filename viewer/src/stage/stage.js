@@ -1,7 +1,7 @@
 import { createCamera, limitView, openingFov } from './camera.js';
 import { createSurface } from './surface.js';
 
-const STEP_MS = 240;
+const STEP_MS = 200;
 const STEP_ZOOM = 0.25;
 const MOST_PIXELS_A_POINT = 2;
 const AHEAD_AFTER_MS = 200;
@@ -115,9 +115,10 @@ export function createStage(element, source) {
 			layers.push({ camera, patches, opacity: leaving ? progress : 1 });
 			if (!leaving) shown = { ...camera, patches };
 		}
-		if (layers.length) surface.show(layers, screen);
+		const isMoreComing = !missing.every(textures.hasFailed);
+		if (layers.length) surface.show(layers, screen, isMoreComing);
 
-		if (isAheadStale && !leaving && missing.every(textures.hasFailed)) {
+		if (isAheadStale && !leaving && !isMoreComing) {
 			aheadTimer ??= setTimeout(planAhead, AHEAD_AFTER_MS);
 		}
 		const held = leaving?.patches.filter(textures.of) ?? [];
@@ -128,7 +129,7 @@ export function createStage(element, source) {
 		if (!canShow && (leaving || !shown)) return 'waiting';
 		if (leaving) return 'stepping';
 		if (!missing.length) return 'sharp';
-		return missing.every(textures.hasFailed) ? 'patchy' : 'soft';
+		return isMoreComing ? 'soft' : 'patchy';
 	}
 
 	function frame() {

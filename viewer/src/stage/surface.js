@@ -2,6 +2,8 @@ import { createPainter } from './painter.js';
 import { createTextures } from './textures.js';
 
 const REBUILD_MS = 300;
+// Arriving tiles are painted in batches, which leaves time to decode the rest.
+const GATHER_MS = 400;
 // Pixels a point while only a small whole picture is at hand; more would add nothing.
 const ROUGH_RATIO = 0.5;
 
@@ -42,7 +44,7 @@ export function createSurface(element, onChange) {
 		},
 
 		/** Paints `{camera, patches, opacity}` layers, unless nothing changed. */
-		show(layers, { width, height, ratio }) {
+		show(layers, { width, height, ratio }, isMoreComing) {
 			const resident = layers.map(({ patches }) => patches.filter(textures.of));
 			const isRough = resident
 				.flat()
@@ -50,19 +52,27 @@ export function createSurface(element, onChange) {
 			const size = [width, height].map(side =>
 				Math.ceil(side * (isRough ? ROUGH_RATIO : ratio)),
 			);
-			const state = JSON.stringify([
-				size,
+			const pose = JSON.stringify([
+				width,
+				height,
 				layers.map(({ camera, opacity }) => [
 					camera.view,
 					camera.tilt,
 					opacity,
 				]),
+			]);
+			const content = JSON.stringify([
+				size,
 				resident.map(patches =>
 					patches.map(({ key, centre }) => [key, centre]),
 				),
 			]);
-			if (state === painted) return;
-			painted = state;
+			const time = performance.now();
+			if (pose === painted?.pose) {
+				const canWait = isMoreComing && time - painted.time < GATHER_MS;
+				if (canWait || content === painted.content) return;
+			}
+			painted = { pose, content, time };
 			if (canvas.width !== size[0] || canvas.height !== size[1]) {
 				[canvas.width, canvas.height] = size;
 			}
