@@ -1,6 +1,3 @@
-// Math.hypot is several times slower in an interpreter.
-const lengthOf = (x, y) => Math.sqrt(x * x + y * y);
-
 /**
  * The room left on a map for pins that stay `gap` apart. Taken pins are kept
  * by cell, and free places on a lattice, so that finding a place costs little
@@ -11,71 +8,75 @@ export class PinSpace {
 		this.gap = gap;
 		this.step = gap / 2;
 		this.columns = Math.floor(frame.width / this.step);
-		this.rows = Math.floor(frame.height / this.step);
-		this.blocked = new Uint8Array(this.columns * this.rows);
+		// Row 0 and column 0 lie on the map's edge, so they are never free.
+		this.free = Array.from(
+			{ length: Math.floor(frame.height / this.step) },
+			(_, row) => new Uint8Array(this.columns).fill(row > 0 ? 1 : 0, 1),
+		);
 		this.cells = new Map();
 	}
 
 	take(point) {
 		const key = this.cellOf(point);
-		this.cells.set(key, [...(this.cells.get(key) ?? []), point]);
-		this.visitLattice(point, [0, 1, 2], (index, distance) => {
-			if (distance < this.gap) this.blocked[index] = 1;
-		});
+		if (!this.cells.has(key)) this.cells.set(key, []);
+		this.cells.get(key).push(point);
+
+		// In steps of the lattice, a pin takes up a disc of radius 2.
+		const x = point.x / this.step;
+		const y = point.y / this.step;
+		for (let row = Math.floor(y) - 1; row < y + 2; row++) {
+			const half = Math.sqrt(4 - (row - y) * (row - y));
+			const from = Math.max(0, Math.floor(x - half) + 1);
+			this.free[row]?.fill(0, from, Math.ceil(x + half));
+		}
 	}
 
 	/** The point itself if it is clear, else the nearest place that is. */
 	nearestTo(point) {
 		if (this.isClear(point)) return point;
-		let [best, least] = [null, Infinity];
-		const rings = Math.max(this.columns, this.rows);
-		for (let ring = 0; ring <= rings && best === null; ring++) {
-			this.visitLattice(point, [ring], (index, distance) => {
-				if (distance >= least) return;
-				best = index;
-				least = distance;
-			});
-		}
-		if (best === null) return point;
-		return {
-			x: (best % this.columns) * this.step,
-			y: Math.floor(best / this.columns) * this.step,
+		const { free, step } = this;
+		const x = point.x / step;
+		const y = point.y / step;
+		const left = Math.floor(x);
+		let best = point;
+		let least = Infinity;
+		const consider = (column, row) => {
+			const square = (column - x) * (column - x) + (row - y) * (row - y);
+			if (column < 0 || square >= least) return;
+			least = square;
+			best = { x: column * step, y: row * step };
 		};
+		// Rows go outward, and the engine's own search runs along each.
+		const middle = Math.round(y);
+		for (let turn = 0; turn <= 2 * free.length; turn++) {
+			const out = (turn + 1) >> 1;
+			if (out * (out - 1) >= least) break;
+			const row = turn % 2 ? middle - out : middle + out;
+			if (!free[row]) continue;
+			consider(free[row].lastIndexOf(1, left), row);
+			consider(free[row].indexOf(1, left), row);
+		}
+		return best;
 	}
 
-	cellOf({ x, y }, across = 0, down = 0) {
-		const row = Math.floor(y / this.gap) + down;
-		return row * (this.columns + 3) + Math.floor(x / this.gap) + across;
+	cellOf({ x, y }) {
+		const row = Math.floor(y / this.gap);
+		return row * (this.columns + 3) + Math.floor(x / this.gap);
 	}
 
 	isClear(point) {
-		for (let across = -1; across <= 1; across++) {
-			for (let down = -1; down <= 1; down++) {
-				const near = this.cells.get(this.cellOf(point, across, down)) ?? [];
-				for (const { x, y } of near) {
-					if (lengthOf(x - point.x, y - point.y) < this.gap) return false;
-				}
+		const { cells, columns, gap } = this;
+		const middle = this.cellOf(point);
+		for (let cell = 0; cell < 9; cell++) {
+			const down = Math.floor(cell / 3) - 1;
+			const near = cells.get(middle + down * (columns + 3) + (cell % 3) - 1);
+			if (!near) continue;
+			for (const { x, y } of near) {
+				const square =
+					(x - point.x) * (x - point.x) + (y - point.y) * (y - point.y);
+				if (square < gap * gap) return false;
 			}
 		}
 		return true;
-	}
-
-	/** Visits the free lattice places on square rings around a point. */
-	visitLattice({ x, y }, rings, visit) {
-		const { step, columns, rows, blocked } = this;
-		const midColumn = Math.round(x / step);
-		const midRow = Math.round(y / step);
-		for (const ring of rings) {
-			const last = Math.min(rows - 1, midRow + ring);
-			for (let row = Math.max(1, midRow - ring); row <= last; row++) {
-				const stride = Math.abs(row - midRow) === ring ? 1 : 2 * ring;
-				const end = Math.min(columns - 1, midColumn + ring);
-				for (let column = midColumn - ring; column <= end; column += stride) {
-					const index = row * columns + column;
-					if (column < 1 || blocked[index]) continue;
-					visit(index, lengthOf(column * step - x, row * step - y));
-				}
-			}
-		}
 	}
 }

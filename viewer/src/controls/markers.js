@@ -69,7 +69,8 @@ function makeDraggable(stage, marker, onMove) {
 
 /**
  * Real buttons over the picture for a scene's hotspots and labels. Given
- * `onMove`, they can be dragged, and blurs get a handle too.
+ * `onMove`, they can be dragged, and blurs get a handle too, unless the scene
+ * `locksBlurs`.
  */
 export function addMarkers(stage, { onPress, onMove }) {
 	const layer = html('div', { class: 'markers' });
@@ -93,7 +94,8 @@ export function addMarkers(stage, { onPress, onMove }) {
 		});
 
 	function build() {
-		const { id, hotspots, labels, blurs } = stage.scene;
+		const { id, hotspots, labels, locksBlurs } = stage.scene;
+		const blurs = onMove && !locksBlurs ? stage.scene.blurs : [];
 		const doors = hotspots.filter(each => stage.sceneOf(each.targetSceneId));
 		const names = doors.map(each => stage.sceneOf(each.targetSceneId).name);
 		// A sync that changes another room must not break off a drag here.
@@ -102,7 +104,7 @@ export function addMarkers(stage, { onPress, onMove }) {
 		builtFrom = state;
 		const hadFocus = layer.contains(document.activeElement);
 		markers = [
-			...markersOf('blur', onMove ? blurs : [], blurButton),
+			...markersOf('blur', blurs, blurButton),
 			...markersOf('hotspot', doors, each => hotspotButton(stage, each)),
 			...markersOf('label', labels, labelButton),
 		];

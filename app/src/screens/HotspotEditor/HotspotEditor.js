@@ -9,7 +9,7 @@ import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
 import { Levelling, Notice, Toolbar, UndoRedo } from '@/components/molecules';
 import { Page } from '@/components/template';
@@ -27,6 +27,8 @@ import { useScenePicker } from './useScenePicker';
 
 // Below this, the room needs the height more than the door bar does.
 const SHORT_SCREEN = 500;
+// With large text, the sliders scroll rather than hide the room.
+const LEVELLING_SHARE = 0.4;
 
 const Editor = observer(function Editor({
 	tour,
@@ -68,7 +70,10 @@ const Editor = observer(function Editor({
 
 	async function level(change) {
 		await attempt(tour, setLevelling, { ...scene, sceneId, ...change });
-		setTrial(null);
+		// A further step may have been taken while this one was being saved.
+		setTrial(now =>
+			now?.pitch === change.pitch && now?.roll === change.roll ? null : now,
+		);
 	}
 
 	const levelItem = {
@@ -99,12 +104,14 @@ const Editor = observer(function Editor({
 
 	const levellingActions = (
 		<View style={styles.levelling}>
-			<Levelling
-				key={sceneId}
-				scene={{ ...scene, ...trial }}
-				onChange={setTrial}
-				onCommit={level}
-			/>
+			<ScrollView style={{ maxHeight: height * LEVELLING_SHARE }}>
+				<Levelling
+					key={sceneId}
+					scene={{ ...scene, ...trial }}
+					onChange={setTrial}
+					onCommit={level}
+				/>
+			</ScrollView>
 			<Button
 				tone="action"
 				title={t('common:done')}
@@ -171,7 +178,7 @@ const Editor = observer(function Editor({
 				bearings={links.bearings}
 				trialTilt={trialTilt}
 				onHotspotPress={id => hotspotMenu(context, id)}
-				onMapPress={jump}
+				onMapPress={isLevelling ? null : jump}
 			/>
 			{origin ? (
 				<Notice

@@ -1,4 +1,3 @@
-import { changeMark } from '@tours/core/edits/finishing';
 import { moveHotspot } from '@tours/core/edits/hotspots';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
@@ -20,7 +19,10 @@ export const RoomView = observer(function RoomView({
 }) {
 	const { t } = useTranslation('builder');
 	const { sceneId, scene } = linker;
-	const patch = useMemo(() => ({ ...trialTilt, labels: [] }), [trialTilt]);
+	const patch = useMemo(
+		() => ({ ...trialTilt, labels: [], locksBlurs: true }),
+		[trialTilt],
+	);
 	return (
 		<EditedPanorama
 			tour={tour}
@@ -28,15 +30,13 @@ export const RoomView = observer(function RoomView({
 			patch={patch}
 			view={linker.view}
 			onView={view => linker.look(view)}
-			onMarkerPress={({ kind, id }) => kind === 'hotspot' && onHotspotPress(id)}
-			onMarkerMove={({ kind, id, yaw, pitch }) =>
-				kind === 'hotspot'
-					? attempt(tour, moveHotspot, { hotspotId: id, yaw, pitch })
-					: attempt(tour, changeMark, { type: kind, id, yaw, pitch })
+			onMarkerPress={({ id }) => onHotspotPress(id)}
+			onMarkerMove={({ id, yaw, pitch }) =>
+				attempt(tour, moveHotspot, { hotspotId: id, yaw, pitch })
 			}
 		>
 			<Crosshair />
-			{tour.contents.scenes.length > 1 && (
+			{onMapPress && tour.contents.scenes.length > 1 && (
 				<Touchable
 					aria-label={t('link.map')}
 					style={styles.miniMap}

@@ -23,6 +23,9 @@ export class Finisher {
 	constructor(tour, sceneId) {
 		this.#tour = tour;
 		this.sceneId = sceneId;
+		if (tour.currentSceneId === sceneId) {
+			this.sentView = { yaw: tour.gaze.yaw, pitch: 0 };
+		}
 		makeAutoObservable(this, {
 			view: observableRef,
 			sentView: observableRef,
@@ -53,7 +56,7 @@ export class Finisher {
 
 	/** The tripod's tab looks down at it, and the others look up again. */
 	open(tab) {
-		const yaw = this.view?.yaw ?? this.scene.initialYaw;
+		const { yaw } = this.#looking();
 		if (tab === 'tripod') this.sentView = { yaw, pitch: -75 };
 		else if (this.tab === 'tripod') this.sentView = { yaw, pitch: 0 };
 		this.tab = tab;
@@ -93,17 +96,23 @@ export class Finisher {
 
 	/** Saves a size that was on trial. */
 	async commit(edit, args) {
+		const { trial } = this;
 		await attempt(this.#tour, edit, args);
-		this.set({ trial: null });
+		// A further step may have been taken while this one was being saved.
+		if (this.trial === trial) this.set({ trial: null });
 	}
 
 	#here(marks) {
 		return marks.filter(({ sceneId }) => sceneId === this.sceneId);
 	}
 
+	#looking() {
+		return (
+			this.view ?? this.sentView ?? { yaw: this.scene.initialYaw, pitch: 0 }
+		);
+	}
+
 	#middle() {
-		const { scene } = this;
-		const view = this.view ?? { yaw: scene.initialYaw, pitch: 0 };
-		return levelToImage(view, tiltOf(scene));
+		return levelToImage(this.#looking(), tiltOf(this.scene));
 	}
 }

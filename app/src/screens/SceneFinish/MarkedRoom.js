@@ -15,6 +15,7 @@ export const MarkedRoom = observer(function MarkedRoom({
 	tour,
 	sceneId,
 	showsLabels,
+	locksBlurs,
 	newLabel,
 	onNewLabelMove,
 	trial,
@@ -27,6 +28,7 @@ export const MarkedRoom = observer(function MarkedRoom({
 	const patch = useMemo(
 		() => ({
 			hotspots: [],
+			locksBlurs,
 			labels: newLabel
 				? [{ ...newLabel, id: NEW, title: t('label.new') }]
 				: showsLabels
@@ -36,7 +38,7 @@ export const MarkedRoom = observer(function MarkedRoom({
 				blur.id === trial?.blurId ? { ...blur, radius: trial.radius } : blur,
 			),
 		}),
-		[blurs, labels, showsLabels, newLabel, trial, t],
+		[blurs, labels, showsLabels, locksBlurs, newLabel, trial, t],
 	);
 	return (
 		<EditedPanorama

@@ -61,13 +61,14 @@ export const SceneFinish = tourScreen(function SceneFinish({ tour, route }) {
 			)}
 			<View style={[styles.fill, isBeside && styles.row]}>
 				<View
-					style={styles.stage}
+					style={[styles.stage, !label && styles.inSight]}
 					onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
 				>
 					<View style={tab === 'still' ? stillBox(stage) : styles.fill}>
 						<MarkedRoom
 							{...{ tour, sceneId }}
 							showsLabels={tab === 'label'}
+							locksBlurs={tab !== 'blur'}
 							newLabel={label?.id ? null : label}
 							onNewLabelMove={point => finisher.set({ label: point })}
 							trial={finisher.trial}

@@ -24,7 +24,10 @@ test('a room gets a blur, a label and a tripod cover, and gives a still', async 
 		expect(tour.contents.blurs).toMatchObject([{ yaw: 179, radius: 5.5 }]),
 	);
 
+	expect(shown().scenes[0].locksBlurs).toBe(false);
+
 	await press('Labels', 'tab');
+	await waitFor(() => expect(shown().scenes[0].locksBlurs).toBe(true));
 	await press('Add label here');
 	await type('Text (optional)', 'Fitted in 2025.');
 	await press('Save');

@@ -5,6 +5,8 @@ export const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	row: { flexDirection: 'row' },
 	stage: { flex: 1, justifyContent: 'center', backgroundColor: colors.ink },
+	// Large text scrolls in its panel. Only the label's form may take the room's place.
+	inSight: { minHeight: 160 },
 	beneath: {
 		flexGrow: 0,
 		borderTopWidth: borders.heavy,

@@ -9,7 +9,7 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton, Text } from '@/components/atoms';
 import {
 	EmptyState,
@@ -31,9 +31,13 @@ import { StripHeader } from './StripHeader';
 import { styles } from './styles';
 import { useStripPages } from './useStripPages';
 
+// Below this height, in points of unscaled text, the tip would crowd out the map.
+const ROOM_FOR_TIP = 640;
+
 export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 	const { t } = useTranslation('builder');
 	const { contents } = tour;
+	const { height, fontScale } = useWindowDimensions();
 	const links = useLinks(tour);
 	const strip = useStripPages(contents, tour.currentSceneId);
 	const { floorId, showFloor } = strip;
@@ -129,10 +133,14 @@ export const TourEditor = tourScreen(function TourEditor({ tour, navigation }) {
 					<View style={styles.fill}>
 						{contents.scenes.length > 1 && contents.hotspots.length === 0 && (
 							<View style={styles.hint}>
-								<Text variant="strong">{t('map.hint')}</Text>
-								<Text variant="small" color="secondary">
-									{t('links:tip')}
+								<Text variant="strong" maxFontSizeMultiplier={1.3}>
+									{t('map.hint')}
 								</Text>
+								{height / fontScale > ROOM_FOR_TIP && (
+									<Text variant="small" color="secondary">
+										{t('map.tip')}
+									</Text>
+								)}
 							</View>
 						)}
 						<SceneMap

@@ -11,11 +11,20 @@ export function Toolbar({ tools }) {
 				<Touchable
 					key={title}
 					aria-label={title}
-					style={[styles.tool, { backgroundColor: tones[tone].fill }]}
+					style={[
+						styles.tool,
+						{ backgroundColor: tones[tone].fill },
+						title.includes(' ') && styles.wrapping,
+					]}
 					{...props}
 				>
 					<Icon as={icon} color={tones[tone].text} size={20} />
-					<Text variant="tag" color={tones[tone].text} style={styles.title}>
+					<Text
+						variant="tag"
+						color={tones[tone].text}
+						maxFontSizeMultiplier={1.15}
+						style={styles.title}
+					>
 						{title}
 					</Text>
 				</Touchable>

@@ -6,12 +6,13 @@ export const styles = StyleSheet.create({
 	tool: {
 		...outline,
 		flexGrow: 1,
-		flexShrink: 1,
 		minHeight: 54,
 		alignItems: 'center',
 		justifyContent: 'center',
 		gap: 2,
 		padding: space.xs,
 	},
+	// Only a title that can wrap gives up width.
+	wrapping: { flexShrink: 1 },
 	title: { fontSize: 11, letterSpacing: 0.3, textAlign: 'center' },
 });
