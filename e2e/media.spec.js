@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { make, panorama, seedTour } from '../server/testing/records.js';
@@ -153,6 +154,12 @@ test('photo pack: mixed photos leave in order, upright, in sRGB, within the caps
 	});
 	await addFromLibrary(page, [
 		{ name: 'notes.jpg', buffer: Buffer.from('not a photo at all') },
+		{
+			name: 'iphone.heic',
+			buffer: await readFile(
+				new URL('../core/src/testing/upright.heic', import.meta.url),
+			),
+		},
 		...photos,
 		{ name: 'again.jpg', buffer: photos[0].buffer },
 		{ name: 'sphere.jpg', buffer: await panorama(blue) },
@@ -160,6 +167,8 @@ test('photo pack: mixed photos leave in order, upright, in sRGB, within the caps
 	]);
 	await expect(page.getByText('5 photos')).toBeVisible();
 	await expect(page.getByText(/notes\.jpg: This is not a JPEG/)).toBeVisible();
+	// Chromium cannot decode HEIC.
+	await expect(page.getByText(/iphone\.heic: /)).toBeVisible();
 	await expect(page.getByText(/Already here.*again\.jpg/)).toBeVisible();
 	await expect(page.getByText(/sphere\.jpg is a 360° photo/)).toBeVisible();
 

@@ -146,6 +146,12 @@ export async function takeIn(sourceUri, path) {
 	await writeWhole(path, draft => disk.copyFile(source, locate(draft)));
 }
 
+/** Takes over a temporary file, such as the camera's. */
+export async function moveIn(sourceUri, path) {
+	await makeRoomFor(path);
+	await disk.moveFile(decodeURIComponent(sourceUri), locate(path));
+}
+
 export async function copy(from, to) {
 	if (!(await disk.stat(locate(from))).isDirectory()) {
 		return takeIn(uriOf(from), to);

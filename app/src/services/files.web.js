@@ -124,6 +124,11 @@ export async function openWriter(path) {
 export const takeIn = async (sourceUri, path) =>
 	writeBlob(path, await fetchBlob(sourceUri));
 
+export async function moveIn(sourceUri, path) {
+	await takeIn(sourceUri, path);
+	URL.revokeObjectURL(sourceUri);
+}
+
 export const copyAsset = (requiredModule, path) =>
 	takeIn(Asset.fromModule(requiredModule).uri, path);
 

@@ -2,9 +2,17 @@ import { RuleError } from '@tours/core/RuleError';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
+const notHandedOver = () =>
+	new RuleError(
+		'library_unavailable',
+		'The photo library could not hand over what you chose. If it is kept in the cloud, connect to the internet and try again.',
+	);
+
+/** With `keepFailed`, a photo that did not arrive is listed with its `error`. */
 export async function pickFromLibrary({
 	multiple = false,
 	videos = false,
+	keepFailed = false,
 } = {}) {
 	const { assets = [], errorCode } = await launchImageLibrary({
 		mediaType: videos ? 'mixed' : 'photo',
@@ -14,16 +22,14 @@ export async function pickFromLibrary({
 		assetRepresentationMode: 'current',
 	});
 	// On iOS a photo that could not be fetched from iCloud has no size.
-	if (errorCode || assets.some(asset => !asset.fileSize)) {
-		throw new RuleError(
-			'library_unavailable',
-			'The photo library could not hand over what you chose. If it is kept in the cloud, connect to the internet and try again.',
-		);
+	if (errorCode || (!keepFailed && assets.some(asset => !asset.fileSize))) {
+		throw notHandedOver();
 	}
 	return assets.map(({ uri, fileName, fileSize }) => ({
 		uri,
 		name: fileName,
 		size: fileSize,
+		...(!fileSize && { error: notHandedOver() }),
 	}));
 }
 

@@ -101,7 +101,8 @@ export class MediaImportStore {
 		}
 	}
 
-	async #addOne({ uri, size = 0 }, options) {
+	async #addOne({ uri, size = 0, error }, options) {
+		if (error) throw error;
 		if ((await files.freeBytes()) < size + SPARE_BYTES) {
 			throw new RuleError(
 				'media_no_space',

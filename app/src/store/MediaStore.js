@@ -11,6 +11,7 @@ import {
 	thumbnailIn,
 	writeThumbnail,
 } from '@/services/mediaIntake';
+import { WaitingShots } from '@/services/waitingShots';
 
 // Longer than Undo is on offer.
 const PURGE_AFTER_MS = 30_000;
@@ -34,9 +35,11 @@ export class MediaStore {
 	constructor({ database, folder }) {
 		this.#database = database;
 		this.#folder = `${folder}/media`;
+		this.waitingShots = new WaitingShots(folder);
 		makeAutoObservable(this, {
 			summaries: observableShallow,
 			lists: observableShallow,
+			waitingShots: false,
 			coverUriOf: false,
 			itemsOf: false,
 		});
@@ -78,16 +81,16 @@ export class MediaStore {
 	}
 
 	// Warnings rest on these two, so they ask the database and may throw.
-	async countAll() {
-		const all = await this.#inTurn(() => rows.readSummaries(this.#database));
-		return all.reduce((sum, { count }) => sum + count, 0);
+	countAll() {
+		return this.countOf();
 	}
 
 	async countOf(propertyId) {
-		const [summary] = await this.#inTurn(() =>
+		const found = await this.#inTurn(() =>
 			rows.readSummaries(this.#database, propertyId),
 		);
-		return summary?.count ?? 0;
+		const waiting = await this.waitingShots.list(propertyId);
+		return found.reduce((sum, { count }) => sum + count, waiting.length);
 	}
 
 	/**
@@ -172,6 +175,7 @@ export class MediaStore {
 	}
 
 	async removeProperty(propertyId) {
+		await this.waitingShots.removeProperty(propertyId);
 		const longAgo = new Date(0).toISOString();
 		await this.#edit([{ propertyId }], tx =>
 			rows.markPropertyDeleted(tx, propertyId, longAgo),

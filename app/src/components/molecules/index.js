@@ -31,3 +31,4 @@ export { SyncNotice } from './SyncNotice/SyncNotice';
 export { Tabs } from './Tabs/Tabs';
 export { Toolbar } from './Toolbar/Toolbar';
 export { UndoRedo } from './UndoRedo/UndoRedo';
+export { UnsavedShots } from './UnsavedShots/UnsavedShots';

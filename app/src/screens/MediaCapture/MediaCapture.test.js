@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { cameraDevice, phoneCamera } from 'react-native-vision-camera';
+import * as files from '@/services/files';
 import { MediaStore } from '@/store/MediaStore';
 import { renderMediaTab } from '../../../testing/media';
-import { press } from '../../../testing/renderApp';
+import { launchApp, press } from '../../../testing/renderApp';
 
 jest.mock('@/services/attitude', () => {
 	const read = () => null;
@@ -70,12 +71,12 @@ test('a refusal is explained; an Android phone then offers what it reports', asy
 	);
 });
 
-test('a shot that cannot be saved is not shown, and is kept for another try', async () => {
-	const { workspace } = await renderMediaTab();
+test('a shot that cannot be saved is not shown, and waits for Retry or the next launch', async () => {
+	const { workspace, seeded } = await renderMediaTab();
 	await openCamera();
-	jest
-		.spyOn(workspace.database, 'first')
-		.mockRejectedValueOnce(new Error('The disk is full.'));
+	const insert = jest.spyOn(workspace.database, 'first');
+	const diskFull = new Error('The disk is full.');
+	insert.mockRejectedValueOnce(diskFull);
 	await press('Take photo');
 	await screen.findByText('A shot is not saved yet. The disk is full.');
 	expect(screen.queryByLabelText('View the last shot')).toBeNull();
@@ -83,4 +84,24 @@ test('a shot that cannot be saved is not shown, and is kept for another try', as
 	await press('Retry');
 	await press('View the last shot');
 	expect(await screen.findByText(/300×400.*Wide · Photo/)).toBeTruthy();
+
+	await press('Back');
+	await press(/^Front/, 'radio');
+	insert.mockRejectedValueOnce(diskFull);
+	await press('Take photo');
+	await screen.findByText('A shot is not saved yet. The disk is full.');
+	// Signing out warns of it too.
+	expect(await workspace.store(MediaStore).countAll()).toBe(2);
+
+	screen.unmount();
+	await files.emptyScratch();
+	const media = (await launchApp()).workspace.store(MediaStore);
+	await media.load(seeded.elm.id);
+	await waitFor(async () =>
+		expect(await media.waitingShots.list()).toEqual([]),
+	);
+	expect(media.itemsOf(seeded.elm.id)).toMatchObject([
+		{ room: null },
+		{ room: 'Front', lens: 'wide', mode: 'photo' },
+	]);
 });

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { CameraView, Chip } from '@/components/atoms';
-import { ChipStrip, Notice, Tabs } from '@/components/molecules';
+import { ChipStrip, Notice, Tabs, UnsavedShots } from '@/components/molecules';
 import { openSettings, useMicrophoneAccess } from '@/services/camera';
 import { messageOf } from '@/services/dialogs';
 import { useStore } from '@/store';
@@ -25,7 +25,7 @@ export const Shooting = observer(function Shooting({
 	const { t } = useTranslation('media');
 	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 	const grid = useStore(MediaGridStore, propertyId);
-	const shots = useStore(ShotStore, propertyId);
+	const shots = useStore(ShotStore);
 	const isFocused = useIsFocused();
 	const { width, height } = useWindowDimensions();
 	const camera = useRef(null);
@@ -48,6 +48,7 @@ export const Shooting = observer(function Shooting({
 		report.session === session && !error && (!isVideo || audio || isSilent);
 
 	const shutter = useShutter(camera, shots, {
+		propertyId,
 		lens: lens.kind,
 		mode: isSilent ? 'silent-video' : mode,
 		room,
@@ -63,14 +64,6 @@ export const Shooting = observer(function Shooting({
 			tone: 'danger',
 			text: t('capture.failed', { reason: messageOf(error) }),
 			action: { title: t('retry'), onPress: () => setAttempt(attempt + 1) },
-		},
-		shots.unsaved.length > 0 && {
-			tone: 'danger',
-			text: t('capture.unsaved', {
-				count: shots.unsaved.length,
-				reason: messageOf(shots.unsaved[0].error),
-			}),
-			action: { title: t('retry'), onPress: () => shots.retry() },
 		},
 		isSilent && {
 			tone: 'attention',
@@ -99,6 +92,7 @@ export const Shooting = observer(function Shooting({
 					recordingSince={shutter.recordingSince}
 				/>
 				<View style={styles.notices}>
+					<UnsavedShots />
 					{notices.map((notice, index) => (
 						<Notice key={index} {...notice} />
 					))}

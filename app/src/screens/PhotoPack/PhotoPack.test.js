@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { strFromU8, unzipSync } from 'fflate';
 import { shareSheet } from 'react-native-share';
 import sharp from 'sharp';
@@ -79,6 +81,33 @@ test('originals lose their location unless asked, and only a finished share coun
 	const [r, g] = await sharp(red, { ignoreIcc: true }).raw().toBuffer();
 	expect(r).toBeGreaterThan(248);
 	expect(g).toBeLessThan(16);
+});
+
+test("an iPhone's HEIC is read upright, and leaves as a JPEG without its location", async () => {
+	// Encoded by libheif: 96×64 red in Display P3, turned a quarter, with a position.
+	const heic = readFileSync(
+		require.resolve('../../../../core/src/testing/upright.heic'),
+	);
+	expect(heic.includes(PRIVATE_TEXT)).toBe(true);
+	// sharp, which stands in for the phone's decoder, cannot decode HEVC.
+	const { bytes } = await photo('decoded', 'red');
+	const decoded = { width: 64, height: 96, bytes, release() {} };
+	const decode = jest.spyOn(Image, 'loadAsync').mockResolvedValue(decoded);
+	await renderMediaTab();
+	await addFromLibrary([{ name: 'IMG_0001.jpg', bytes: heic }], '1 photo');
+	await press(/^Photo 1/);
+	await screen.findByText(/^64×96 /);
+
+	await press('Share');
+	const { '01-photo.jpg': jpeg } = await takeShared();
+	expect(await sharp(jpeg).metadata()).toMatchObject({
+		format: 'jpeg',
+		width: 64,
+		height: 96,
+	});
+	expect(jpeg.includes(PRIVATE_TEXT)).toBe(false);
+	expect(decode.mock.lastCall[0].uri).toMatch(/original\.heic#/);
+	decode.mockRestore();
 });
 
 test('a ZIP holds its entries exactly, and a cancelled one leaves no file', async () => {

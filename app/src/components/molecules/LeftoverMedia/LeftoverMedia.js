@@ -5,8 +5,12 @@ import { useStore } from '@/store';
 import { MediaStore } from '@/store/MediaStore';
 import { RecordIndex } from '@/store/RecordIndex';
 import { Notice } from '../Notice/Notice';
+import { UnsavedShots } from '../UnsavedShots/UnsavedShots';
 
-/** Media is nowhere else, so it outlives a property deleted on another device. */
+/**
+ * Media that no property shows: unsaved shots, and that of a property deleted
+ * on another device, which stays because it is nowhere else.
+ */
 export const LeftoverMedia = observer(function LeftoverMedia() {
 	const { t } = useTranslation('media');
 	const navigation = useNavigation();
@@ -14,7 +18,7 @@ export const LeftoverMedia = observer(function LeftoverMedia() {
 	const { isLoaded, byId } = useStore(RecordIndex, 'property');
 	if (!isLoaded) return null;
 
-	return [...summaries.values()].map(({ propertyId, count }) => {
+	const notices = [...summaries.values()].map(({ propertyId, count }) => {
 		const property = byId.get(propertyId);
 		if (property && !property.deletedAt) return null;
 		const name = property?.name ?? t('leftover.unnamed');
@@ -29,4 +33,10 @@ export const LeftoverMedia = observer(function LeftoverMedia() {
 			/>
 		);
 	});
+	return (
+		<>
+			<UnsavedShots />
+			{notices}
+		</>
+	);
 });

@@ -73,7 +73,11 @@ export const GridActions = observer(function GridActions({ grid, canAdd }) {
 		});
 		if (from === 'camera') navigation.navigate('MediaCapture', { propertyId });
 		if (from !== 'library') return;
-		const picked = await pickFromLibrary({ multiple: true, videos: true });
+		const picked = await pickFromLibrary({
+			multiple: true,
+			videos: true,
+			keepFailed: true,
+		});
 		grid.reset();
 		await imports.add(picked);
 	}

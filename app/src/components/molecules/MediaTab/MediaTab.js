@@ -12,6 +12,7 @@ import { useStore } from '@/store';
 import { MediaGridStore } from '@/store/MediaGridStore';
 import { MediaImportStore } from '@/store/MediaImportStore';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { UnsavedShots } from '../UnsavedShots/UnsavedShots';
 import { GridActions } from './GridActions';
 import { GridCell } from './GridCell';
 import { GridFilters } from './GridFilters';
@@ -54,6 +55,7 @@ export const MediaTab = observer(function MediaTab({
 	const notices = canAdd && <GridNotices grid={grid} />;
 	return (
 		<View style={styles.fill}>
+			<UnsavedShots />
 			{grid.items.length === 0 ? (
 				<>
 					{notices}

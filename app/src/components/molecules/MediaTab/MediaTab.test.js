@@ -28,12 +28,14 @@ test('media is added untouched, captioned, ordered, filtered, deleted and moved'
 			{ name: 'walk.mov', bytes: fakeVideo(75) },
 			{ name: 'broken.mp4', bytes: fakeVideo('?') },
 			{ name: 'cut.jpg', bytes: photos[0].bytes.subarray(0, -9) },
+			{ name: 'in-cloud.jpg', bytes: Buffer.alloc(0) },
 			...photos,
 		],
 		'3 photos, 1 video',
 	);
 	expect(screen.getByText(/broken\.mp4: This video is damaged/)).toBeTruthy();
 	expect(screen.getByText(/cut\.jpg: /)).toBeTruthy();
+	expect(screen.getByText(/in-cloud\.jpg: The photo library/)).toBeTruthy();
 	const [video, red, green, blue] = media.itemsOf(seeded.elm.id);
 	const order = () => media.itemsOf(seeded.elm.id).map(({ id }) => id);
 	const stored = await files.readBytes(media.pathOf(red));
