@@ -38,8 +38,8 @@ function lensesOf(devices) {
 	const back = devices.filter(({ position }) => position === 'back');
 	const ofType = wanted => back.find(({ type }) => type === wanted);
 	// Many Android phones list one combined camera, whose ultra-wide lens is
-	// reached by zooming out below 1.
-	const combined = back.find(({ minZoom }) => minZoom < 1);
+	// reached by zooming out below 1. A least zoom of 0 means that it is not known.
+	const combined = back.find(({ minZoom }) => minZoom > 0 && minZoom < 1);
 	const ultraWide = ofType('ultra-wide-angle');
 	return [
 		['ultra-wide', ultraWide ?? combined, ultraWide ? 1 : combined?.minZoom],

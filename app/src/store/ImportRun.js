@@ -37,12 +37,13 @@ export class ImportRun {
 
 	async start() {
 		const { from = 'library', floorId, replaceSceneId } = this.#options;
-		const files = await pickers[from]({ multiple: !replaceSceneId }).catch(
-			error => {
-				this.#refuse(null, error);
-				return [];
-			},
-		);
+		const files = await pickers[from]({
+			multiple: !replaceSceneId,
+			keepFailed: true,
+		}).catch(error => {
+			this.#refuse(null, error);
+			return [];
+		});
 		runInAction(() => Object.assign(this, { files, stage: 'importing' }));
 		// A photo picked alone is meant, so its review only warns of a duplicate.
 		const place = { floorId, replaceSceneId, once: files.length > 1 };

@@ -85,6 +85,7 @@ export class ImportStore {
 
 	/** As `addCapture`. With `once`, a photo that the tour has is refused. */
 	async addPicked(file, { floorId, replaceSceneId, once }) {
+		if (file.error) throw file.error;
 		await this.#whenLoaded();
 		if (!replaceSceneId) this.#requireRoom();
 		const photo = await this.#take(file);

@@ -4,6 +4,7 @@ import * as files from '@/services/files';
 import { CameraError } from '@/services/osc/CameraError';
 import { findCamera } from '@/services/osc/findCamera';
 import { prepareShot } from '@/services/osc/prepareShot';
+import { readState } from '@/services/osc/readState';
 import { Shot } from '@/services/osc/Shot';
 import { timing, wait } from '@/services/osc/timing';
 import { ImportStore } from './ImportStore';
@@ -108,7 +109,7 @@ export class OscCameraSession {
 	async #shoot(camera, set) {
 		const trigger = async () => {
 			set({ shot: null });
-			const state = await camera.client.state();
+			const state = await readState(camera.client);
 			set({ batteryLevel: state.batteryLevel });
 			const shot = new Shot(
 				state,

@@ -148,7 +148,7 @@ test('a batch survives bad files and a crash, and takes one tap a room', async (
 	);
 });
 
-test('a full disk leaves nothing behind, and Cancel keeps what is done', async () => {
+test('a full disk leaves nothing behind, a photo in the cloud stops no other, and Cancel keeps what is done', async () => {
 	const { workspace, seeded } = await openEditor();
 	const rooms = await Promise.all([
 		room(1, 'red'),
@@ -170,9 +170,10 @@ test('a full disk leaves nothing behind, and Cancel keeps what is done', async (
 		await cancelled;
 		return images.add(file);
 	});
-	willPick(rooms);
+	willPick([{ name: 'cloud.jpg', bytes: Buffer.alloc(0) }, ...rooms]);
 	await press('Choose again');
-	await screen.findByText('Importing 1 of 3');
+	await screen.findByText('Importing 2 of 4');
+	expect(screen.getByText(/kept in the cloud/)).toBeOnTheScreen();
 	await press('Cancel');
 	resolve();
 	await screen.findByText('Cancelled with 2 photos to go.');

@@ -72,7 +72,7 @@ test('acceptance 11: a timeout offers Retry, which collects the same shot', asyn
 test('each camera is set up as its maker asks, and each refusal is explained', async () => {
 	await openCameraScreen({
 		model: 'theta-s',
-		faults: ['busy', 'busy', 'busy', 'lostReply'],
+		faults: ['lostRequest', 'busy', 'busy', 'busy', 'lostReply'],
 	});
 	const reconnectTo = async setup => {
 		await press('Back');
@@ -81,8 +81,11 @@ test('each camera is set up as its maker asks, and each refusal is explained', a
 		await press(/OSC camera/);
 	};
 
-	// Each press tries twice, so the fourth try is the first to be taken.
+	// Each hang-up drops this camera to API level 1, where it names no URL.
 	await press('Capture');
+	await screen.findByText('Camera did not respond');
+	// Each press tries twice, so the fourth try is the first to be taken.
+	await press('Retry');
 	await screen.findByText('Camera is busy');
 	await press('Retry');
 	await screen.findByText('Camera did not respond');
@@ -92,6 +95,11 @@ test('each camera is set up as its maker asks, and each refusal is explained', a
 		shots: 1,
 		options: { clientVersion: 2, captureMode: 'image' },
 	});
+
+	await reconnectTo({ model: 'theta-s', faults: ['lostPoll'] });
+	await press('Capture');
+	await saveReviewedScene();
+	expect((await camera.report()).shots).toBe(1);
 
 	await reconnectTo({ model: 'insta360-one-x' });
 	await press('Capture');

@@ -1,9 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+	act,
+	renderHook,
+	screen,
+	waitFor,
+} from '@testing-library/react-native';
 import { quaternionOfOrientation } from '@tours/core/attitude';
 import { planTargets } from '@tours/core/phoneCapture';
 import { AppState, Platform } from 'react-native';
 import { phoneHardware } from 'react-native-device-info';
 import { cameraDevice, phoneCamera } from 'react-native-vision-camera';
+import { useLenses } from '@/services/camera';
 import { canCaptureWithPhone } from '@/services/captureSupport';
 import * as files from '@/services/files';
 import { createTour, press, renderApp } from '../../../testing/renderApp';
@@ -134,6 +140,14 @@ test('a refused camera leaves the editor usable, and an unfit phone is not offer
 	await press('Add scene');
 	await screen.findByRole('button', { name: /OSC camera/ });
 	expect(screen.queryByRole('button', { name: /Phone capture/ })).toBeNull();
+});
+
+test('a least zoom that Android does not know yet is no ultra-wide lens', async () => {
+	phoneCamera.devices = [cameraDevice('wide-angle', { minZoom: 0 })];
+	const { result } = renderHook(useLenses);
+	await waitFor(() =>
+		expect(result.current).toMatchObject([{ kind: 'wide', zoom: 1 }]),
+	);
 });
 
 test('an Android phone needs a gyroscope', () => {

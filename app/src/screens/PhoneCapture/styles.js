@@ -8,7 +8,8 @@ const square = side => ({ position: 'absolute', width: side, height: side });
 
 export const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	finder: { flex: 1, backgroundColor: colors.ink },
+	// A tap on the camera would meter anew, and so undo the exposure lock.
+	finder: { flex: 1, backgroundColor: colors.ink, pointerEvents: 'none' },
 	ghost: { ...cover, opacity: 0.5 },
 	sights: { ...cover, alignItems: 'center', justifyContent: 'center' },
 	// Dark outside and light inside, so that it shows on any wall.

@@ -1,4 +1,5 @@
 import { CameraError, tolerating } from './CameraError';
+import { readState } from './readState';
 import { timing, wait } from './timing';
 
 // The photographer has left the room, and perhaps the Wi-Fi's range.
@@ -38,12 +39,10 @@ export class Shot {
 		const reply =
 			this.commandId &&
 			(await tolerating(['unsupported'], client.status(this.commandId)));
-		if (reply) {
-			this.#note(reply);
-			return true;
-		}
-		// The id never arrived, or the camera forgot it. A THETA names its newest file.
-		const { _captureStatus, _latestFileUrl } = await client.state();
+		if (reply) this.#note(reply);
+		if (this.fileUrl || reply?.state === 'inProgress') return true;
+		// The id never arrived, or no longer leads to a URL. A THETA names its newest file.
+		const { _captureStatus, _latestFileUrl } = await readState(client);
 		if (_captureStatus && _captureStatus !== 'idle') return true;
 		if (_latestFileUrl !== this.#earlierFileUrl) this.fileUrl = _latestFileUrl;
 		return Boolean(this.fileUrl);
@@ -51,9 +50,7 @@ export class Shot {
 
 	#note({ id, state, results }) {
 		this.commandId ??= id;
-		if (state !== 'done') return;
-		if (!results?.fileUrl)
-			throw new CameraError('failed', 'No file was named.');
+		if (state !== 'done' || !results?.fileUrl) return;
 		this.fileUrl = results.fileUrl;
 		this.isUnstitched = results._fileGroup?.length > 1;
 	}

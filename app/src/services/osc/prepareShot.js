@@ -13,15 +13,6 @@ function requireUsable({ _cameraError, _cardState }) {
 	if (_cardState && _cardState !== 'pass') throw new CameraError('badCard');
 }
 
-/** A THETA S or SC falls back to API level 1 whenever its Wi-Fi drops. */
-async function raiseApiLevel(client) {
-	const { results } = await client.execute('camera.startSession', {});
-	await client.execute('camera.setOptions', {
-		sessionId: results?.sessionId,
-		options: { clientVersion: 2 },
-	});
-}
-
 async function prepareTheta(client) {
 	await offer(client, { _shootingMethod: 'normal' });
 	await offer(client, { _imageStitching: 'auto' });
@@ -48,7 +39,6 @@ async function prepareInsta360(client) {
 export async function prepareShot({ client, info }, state, timerSeconds) {
 	const isTheta = /ricoh/i.test(info.manufacturer);
 	requireUsable(state);
-	if (state._apiVersion === 1) await raiseApiLevel(client);
 	await client.setOptions({ captureMode: 'image' });
 	if (isTheta) await prepareTheta(client);
 	if (/arashi|insta360/i.test(info.manufacturer)) await prepareInsta360(client);
