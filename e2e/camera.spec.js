@@ -28,10 +28,11 @@ test('acceptance 11: a camera that times out offers Retry, and its scenes reach 
 	await expect(page.getByText('RICOH THETA X')).toBeVisible();
 	await expect(page.getByText('Battery 82%')).toBeVisible();
 
+	await page.clock.install();
 	await button(page, 'Capture').click();
-	await expect(page.getByText('Camera did not respond')).toBeVisible({
-		timeout: 60_000,
-	});
+	await expect.poll(camera.report).toMatchObject({ shots: 1 });
+	await page.clock.fastForward(10_000);
+	await expect(page.getByText('Camera did not respond')).toBeVisible();
 	await button(page, 'Retry').click();
 	await saveAs('Living room');
 	expect((await camera.report()).shots).toBe(1);

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import sharp from 'sharp';
 import {
 	blank,
@@ -19,7 +18,6 @@ import { importPhotos } from './support/importing.js';
 import { colourAt, colourNameAt, colours } from './support/pictures.js';
 import { expect, test } from './support/test.js';
 
-const corpus = process.env.PHOTO_CORPUS;
 const IN_THE_LOOK = { y: 0.22 };
 
 const file = async (name, image) => ({ name, buffer: await image.toBuffer() });
@@ -35,6 +33,9 @@ const chart = () =>
 			box('green', 0, 750, 2000, 250) +
 			box('yellow', 1300, 250, 400, 500),
 	);
+
+const enlarged = async (image, width) =>
+	sharp(await image.png().toBuffer()).resize({ width, kernel: 'nearest' });
 
 const expectLook = (page, colour) =>
 	expect.poll(() => colourNameAt(page, IN_THE_LOOK)).toBe(colour);
@@ -83,7 +84,7 @@ test('acceptance 4: 4000×2000 opens Scene Review, and 4000×3000 is refused for
 	await expect(button(page, 'Options for Scene 1')).toBeVisible();
 });
 
-test('a mixed batch shows each photo level, upright, unmirrored and in its true colours, also after a crash', async ({
+test('a mixed batch shows each photo, of any size, level, upright, unmirrored and in its true colours, also after a crash', async ({
 	page,
 }) => {
 	const tagged = (minute, tags) =>
@@ -97,7 +98,10 @@ test('a mixed batch shows each photo level, upright, unmirrored and in its true 
 		.withMetadata({ orientation: 6 });
 	await importPhotos(page, [
 		await file('turned.jpg', turned.jpeg({ progressive: true })),
-		await file('level.jpg', tagged(2, {})),
+		await file(
+			'72-megapixels.jpg',
+			(await enlarged(chart(), 11968)).withExif(takenAt(2)).jpeg(),
+		),
 		await file('tilted.jpg', tagged(1, { PosePitchDegrees: 90 })),
 		await file(
 			'right.jpg',
@@ -107,10 +111,20 @@ test('a mixed batch shows each photo level, upright, unmirrored and in its true 
 			'p3.jpg',
 			blank(2000, 1000, colours.green).withIccProfile('p3').jpeg(),
 		),
-		await file('webp.jpg', blank(2000, 1000, colours.yellow).webp()),
+		// Just past the canvas limit, so it is converted without a canvas's encoder.
+		await file(
+			'webp.jpg',
+			(
+				await enlarged(
+					drawn(colours.blue, box('yellow', 800, 400, 400, 200)),
+					5800,
+				)
+			).webp({ effort: 0 }),
+		),
 		await file('raw.png', fisheyePair().png()),
 		{ name: 'notes.jpg', buffer: Buffer.from('Lockbox 1234') },
 	]);
+	await heading(page, '7 photos imported').waitFor({ timeout: 120_000 });
 	await expect(page.getByRole('alert')).toContainText(/notes\.jpg.*not a JPEG/);
 	await button(page, 'Review').click();
 
@@ -153,26 +167,4 @@ test('a mixed batch shows each photo level, upright, unmirrored and in its true 
 	await expect(page.getByRole('tab', { name: 'Floor 2' })).toBeVisible();
 	await expect(button(page, /^Options for/)).toHaveCount(2);
 	await expect(page.getByText(/not saved yet/)).toBeHidden();
-});
-
-test('72 megapixels and a WebP past the canvas limit are drawn', async ({
-	page,
-}) => {
-	test.skip(!corpus, 'Needs PHOTO_CORPUS');
-	const names = ['chart-grid-11968.jpg', 'studio-flat-8192.webp'];
-	await importPhotos(
-		page,
-		names.map(name => join(corpus, name)),
-	);
-	await heading(page, 'Name the rooms').waitFor({ timeout: 180_000 });
-	const look = async () => {
-		const clip = { x: 20, y: 100, width: 260, height: 140 };
-		const { channels } = await sharp(await page.screenshot({ clip })).stats();
-		const { mean, stdev } = channels[0];
-		if (stdev < 15) return 'blank';
-		return mean < 60 ? 'lines on black' : 'a bright room';
-	};
-	await expect.poll(look).toBe('lines on black');
-	await button(page, 'Hall').click();
-	await expect.poll(look).toBe('a bright room');
 });

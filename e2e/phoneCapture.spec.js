@@ -16,7 +16,7 @@ test('a guided capture survives a restart, and becomes a true picture of the roo
 	async function shoot(first, end, north) {
 		for (let i = first; i < end; i++) {
 			await hold(targets[i], north);
-			await expect(count(i + 1)).toBeVisible();
+			await count(i + 1).waitFor();
 		}
 	}
 	async function openCapture() {

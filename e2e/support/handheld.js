@@ -25,16 +25,23 @@ function installPhone({ width, height }) {
 		return screen.captureStream();
 	};
 	canvas.getContext('2d').fillRect(0, 0, width, height);
-	setInterval(() => viewfinders.forEach(show => show()), 50);
+	// Compositing video in software is costly, so a phone at rest sends no frames.
+	let isMoving = false;
+	setInterval(() => {
+		const isStarting = document.querySelector('video')?.readyState < 4;
+		if (isMoving || isStarting) viewfinders.forEach(show => show());
+	}, 20);
 
 	window.holdPhone = async (jpeg, angles) => {
 		const picture = new Blob([Uint8Array.fromBase64(jpeg)]);
 		canvas.getContext('2d').drawImage(await createImageBitmap(picture), 0, 0);
 		// The sensor follows only when the viewfinder shows the new picture.
 		const video = document.querySelector('video');
+		isMoving = true;
 		for (let frame = 0; frame < 3; frame++) {
 			await new Promise(resolve => video.requestVideoFrameCallback(resolve));
 		}
+		isMoving = false;
 		dispatchEvent(new DeviceOrientationEvent('deviceorientation', angles));
 	};
 }

@@ -71,7 +71,7 @@ async function openFrame(io, { path, ...pose }, index, fov) {
 /** As wide as the frames have detail for, in whole cells. */
 function widthFor({ size, camera }, maxWidth) {
 	const own = 2 * Math.PI * camera.focal * Math.min(size.width, size.height);
-	const width = Math.max(LEAST_WIDTH, Math.min(own, maxWidth, GREATEST_WIDTH));
+	const width = Math.min(Math.max(own, LEAST_WIDTH), GREATEST_WIDTH, maxWidth);
 	return 4 * CELL * Math.floor(width / (4 * CELL));
 }
 

@@ -12,18 +12,20 @@ const folder = await mkdtemp(join(tmpdir(), 'stitch-'));
 after(() => rm(folder, { recursive: true }));
 
 const camera = { width: 300, height: 400, fov: 88 };
-const to = join(folder, 'room.jpg');
+// Painting is a third of the work. The browser test paints at full size.
+const output = { to: join(folder, 'room.jpg'), maxWidth: 1024 };
+const { to } = output;
 
 test('a hand-held capture is joined, despite a wrong lens and a jump of the compass', async () => {
 	const shots = await captureRoom(folder, { ...camera, reach: 0.03 });
 	for (const shot of shots.slice(9)) shot.yaw += 6;
 	const steps = [];
 	const io = nodeIo(folder, { onProgress: step => steps.push(step) });
-	const report = await stitch({ shots, fov: 78, to }, io);
+	const report = await stitch({ shots, fov: 78, ...output }, io);
 
 	assert.deepEqual(
 		[report.width, report.height, report.missing, report.unmatched],
-		[4096, 2048, 0, 0],
+		[1024, 512, 0, 0],
 	);
 	assert.ok(Math.abs(report.fov - camera.fov) < 2, `${report.fov}°`);
 	const error = await errorOfStitch(to);
@@ -35,15 +37,15 @@ test('a hand-held capture is joined, despite a wrong lens and a jump of the comp
 });
 
 test('bare walls give a room, and a missed floor is filled from its edge', async () => {
-	const all = await captureRoom(folder, { ...camera, isBare: true });
+	const all = await captureRoom(folder, { ...camera, fov: 100, isBare: true });
 	const shots = all.slice(0, -1);
-	const report = await stitch({ shots, fov: 86, to }, nodeIo(folder));
+	const report = await stitch({ shots, fov: 98, ...output }, nodeIo(folder));
 
 	assert.ok(report.missing > 0 && report.missing < 0.02, `${report.missing}`);
 	const error = await errorOfStitch(to, { isBare: true });
 	assert.ok(error < 2, `${error} levels`);
 	const floor = await sharp(to)
-		.extract({ left: 0, top: 1748, width: 4096, height: 300 })
+		.extract({ left: 0, top: 437, width: 1024, height: 75 })
 		.greyscale()
 		.raw()
 		.toBuffer();
