@@ -28,6 +28,7 @@ export const Doorway = observer(function Doorway({ tour, links, suggestion }) {
 		() => ({
 			hotspots: [{ id, targetSceneId, yaw, pitch, suggested: true }],
 			labels: [],
+			locksBlurs: true,
 		}),
 		[id, targetSceneId, yaw, pitch],
 	);
@@ -39,7 +40,7 @@ export const Doorway = observer(function Doorway({ tour, links, suggestion }) {
 				{...{ tour, sceneId, patch }}
 				view={arrival.view}
 				onTap={move}
-				onMarkerMove={({ kind, ...point }) => kind === 'hotspot' && move(point)}
+				onMarkerMove={move}
 			/>
 			<Notice text={t('review.hint', { name: nameOf(there) })} />
 			<Tabs
