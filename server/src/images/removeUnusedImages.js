@@ -48,7 +48,6 @@ export async function removeUnusedImages(services) {
 	// With DISTINCT, SQLite would read every image instead of the overdue ones.
 	const images = await overdue(services.db, services.now())
 		.select('ownerId')
-
 		.execute();
 	for (const ownerId of new Set(images.map(image => image.ownerId))) {
 		await withAccount(services, ownerId, settleImages);
