@@ -9,4 +9,5 @@ export const syncPageSchema = z.object({
 	since: z.union([z.string(), z.number()]),
 	more: z.boolean(),
 	now: time,
+	restoredAt: time.nullable().default(null),
 });

@@ -17,6 +17,15 @@ export async function enqueue(tx, kind, entries, isNew = () => false) {
 	);
 }
 
+/** Queues every record, as if the server had never seen it. */
+export const enqueueAll = tx =>
+	tx.run(
+		`INSERT INTO outbox (kind, type, id, is_new)
+		SELECT 'record', type, id, 1 FROM records WHERE true
+		ON CONFLICT DO UPDATE
+		SET is_new = 1, tries = 0, error_code = NULL, error_message = NULL`,
+	);
+
 export async function dequeue(db, kind, entries) {
 	if (entries.length === 0) return;
 	await db.run(

@@ -148,3 +148,24 @@ test.each(seeds)(
 		expect(world.failures).toEqual([]);
 	},
 );
+
+test('after the server is restored from a backup, a device sends it what it lost', async () => {
+	const world = createWorld(SEEDS + 1);
+	const [writer, reader] = await launchDevices(world, 'restored');
+	for (let step = 0; step < 20; step++) await world.edit(writer);
+	await writer.sync();
+	const [{ ownerId: userId }] = await writer.records.ofType('property');
+	await fetch(`${world.url}/simulation/restore`, {
+		method: 'POST',
+		headers: { 'content-type': 'application/json' },
+		body: JSON.stringify({ userId }),
+	});
+
+	// This is sent before the device learns of the restore.
+	await world.edit(writer);
+	for (const device of [writer, writer, reader, reader]) await device.sync();
+	const held = await everythingOn(reader);
+	expect(Object.keys(held).sort()).toEqual([...world.latest.keys()].sort());
+	expect(await everythingOn(writer)).toEqual(held);
+	expect(await readOutbox(writer.database)).toEqual([]);
+});

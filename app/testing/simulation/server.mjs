@@ -20,6 +20,13 @@ async function newProAccount({ body: { devices } }) {
 	return Promise.all(Array.from({ length: devices }, signIn));
 }
 
+/** Leaves an account as a backup taken before its first record would. */
+const restoreEmpty = ({ body: { userId } }) =>
+	withAccount(server.services, userId, async ({ tx, update }) => {
+		await tx.deleteFrom('records').where('ownerId', '=', userId).execute();
+		return update({ restoredAt: new Date(clock).toISOString() });
+	});
+
 const server = await startServer({
 	now: () => clock,
 	beforeRoutes(app) {
@@ -27,6 +34,7 @@ const server = await startServer({
 			clock = Number(headers['x-true-time'] ?? clock);
 		});
 		app.post('/simulation/account', newProAccount);
+		app.post('/simulation/restore', restoreEmpty);
 	},
 });
 console.log(`Listening on ${server.url}`);

@@ -24,9 +24,11 @@ const browserApp = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 /** Everything registered here answers only to a signed-in user. */
 async function signedInRoutes(app, { services }) {
 	app.decorateRequest('user');
+	app.decorateRequest('restoredAt');
 	app.addHook('onRequest', async request => {
 		const row = await authenticate(services, request.headers.authorization);
 		request.user = describeUser(row, services.now());
+		request.restoredAt = row.restoredAt;
 		await announceLiveState(services, request.user, row.announcedLiveState);
 	});
 	app.addHook('preHandler', async ({ method, body }) => {

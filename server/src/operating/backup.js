@@ -6,6 +6,7 @@ import { holdingLitter } from '../blobs/litter.js';
 import { sqliteFileIn } from '../database/openDatabase.js';
 import { countOf } from '../records/rows.js';
 import { openServices } from '../services.js';
+import { iso } from '../time.js';
 import { copyBlobs, copyRows } from './copyInstallation.js';
 
 // A backup is an ordinary DATA_DIR, whatever the installation runs on.
@@ -39,7 +40,7 @@ export async function backUp(services, folder) {
 }
 
 /** Rows go last, so a restore that was cut short can simply be run again. */
-export async function restore(services, folder) {
+export async function fillFrom(services, folder, finish) {
 	if (!existsSync(sqliteFileIn(folder))) {
 		throw new RuleError(
 			'invalid_input',
@@ -54,7 +55,13 @@ export async function restore(services, folder) {
 	}
 	await withFolder(services, folder, async backup => {
 		await copyBlobs(backup.db, backup, services);
-		await copyRows(backup, services);
+		await copyRows(backup, services, finish);
 	});
 	return `Restored ${await countAccounts(services)} accounts from ${folder}.`;
 }
+
+/** Marks each account, so that its devices send what the backup lacks. */
+export const restore = (services, folder) =>
+	fillFrom(services, folder, tx =>
+		tx.updateTable('users').set({ restoredAt: iso(services.now()) }).execute(),
+	);

@@ -5,7 +5,7 @@ import { createResetLink } from '../accounts/passwordReset.js';
 import { sqliteFileIn } from '../database/openDatabase.js';
 import { grantPro } from '../purchases/grantPro.js';
 import { openServices } from '../services.js';
-import { backUp, restore } from './backup.js';
+import { backUp, fillFrom, restore } from './backup.js';
 import { liftTakeDown, takeDown } from './takeDown.js';
 
 async function resetLink(services, email) {
@@ -16,7 +16,7 @@ async function resetLink(services, email) {
 
 function moveToPostgres(services) {
 	const { databaseUrl, dataDir } = services.settings;
-	if (databaseUrl) return restore(services, dataDir);
+	if (databaseUrl) return fillFrom(services, dataDir);
 	throw new RuleError('invalid_settings', 'Set DATABASE_URL and S3_URL first.');
 }
 

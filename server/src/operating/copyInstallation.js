@@ -23,8 +23,8 @@ async function* pagesOf(db, table, key) {
 	} while (page.length === PAGE_SIZE);
 }
 
-/** Copies every row as of one moment, all or nothing. */
-export async function copyRows(from, to) {
+/** Copies every row as of one moment, then runs `finish(tx)`: all or nothing. */
+export async function copyRows(from, to, finish) {
 	const tables = await to.db.introspection.getTables();
 	const keys = new Map(
 		tables.map(({ name, columns }) => [name, columns[0].name]),
@@ -40,6 +40,7 @@ export async function copyRows(from, to) {
 					await target.insertInto(table).values(page).execute();
 				}
 			}
+			await finish?.(target);
 		}),
 	);
 }

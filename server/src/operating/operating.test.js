@@ -36,7 +36,7 @@ async function emptyInstallation(t, options) {
 async function assertHolds(
 	env,
 	{ client, scenes, publicSlug },
-	{ records, since },
+	{ records, since, isRestored = false },
 ) {
 	const server = await startServer({
 		env: { DATABASE_URL: '', S3_URL: '', ...env },
@@ -48,6 +48,8 @@ async function assertHolds(
 			await phone.ok('GET', `/scenes/${scenes[0].id}/image`),
 			photo,
 		);
+		const { restoredAt } = await phone.ok('GET', '/sync');
+		assert.equal(Boolean(restoredAt), isRestored);
 		await phone.ok('GET', `/t/${publicSlug}`);
 		await server.signIn({ email: client.user.email });
 		const { id } = await phone.put('property', make.property());
@@ -102,7 +104,7 @@ test('a backup taken while serving restores everything', async t => {
 	);
 	const env = await emptyInstallation(t);
 	assert.match(await operate(env, 'restore', folder), /Restored 1 account/);
-	await assertHolds(env, made, { records, since });
+	await assertHolds(env, made, { records, since, isRestored: true });
 });
 
 test(

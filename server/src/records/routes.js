@@ -20,7 +20,7 @@ export async function recordRoutes(app, { services }) {
 		putRecord(services, user.id, params, body),
 	);
 
-	app.get('/sync', async ({ user, query }) => {
+	app.get('/sync', async ({ user, query, restoredAt }) => {
 		const { since, limit } = parseOrRefuse(pullQuery, query);
 		const rows = await services.db
 			.selectFrom('records')
@@ -36,6 +36,7 @@ export async function recordRoutes(app, { services }) {
 			since: String(page.at(-1)?.revision ?? since),
 			more: rows.length > limit,
 			now: iso(services.now()),
+			restoredAt,
 		};
 	});
 }

@@ -14,6 +14,8 @@ export async function up(db) {
 		recordCount: ['integer', column => column.notNull().defaultTo(0)],
 		// 'published' or 'suspended': what its live tours' records last said.
 		announcedLiveState: ['text'],
+		// When it last came back from a backup, which devices may be ahead of.
+		restoredAt: ['text'],
 		createdAt: ['text', required],
 	});
 	await createTable(
