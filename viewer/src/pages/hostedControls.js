@@ -52,4 +52,6 @@ addHistory(stage);
 countRooms();
 loadTour();
 // An update during a visit takes the old pictures away.
-stage.on('status', status => status === 'failed' && loadTour());
+stage.on('status', status => {
+	if (['failed', 'patchy'].includes(status)) loadTour();
+});
