@@ -7,6 +7,7 @@ const dependenciesOf = folder =>
 		readFileSync(new URL(`../../${folder}/package.json`, import.meta.url)),
 	).dependencies;
 
+// light-my-request is fastify's, pinned because later ones need Node 22.
 // npm installs only the root's dependencies when it installs us as a package.
 test('the root lists all that the server and core depend on', () => {
 	const needed = { ...dependenciesOf('core'), ...dependenciesOf('server') };

@@ -61,6 +61,7 @@ const variables = z.object({
 	ACCOUNT_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_000),
 	MIN_FREE_DISK_MB: wholeNumber(0, 100_000_000).default(200),
 	CACHE_MB: wholeNumber(0, 100_000).default(200),
+	CUT_NICENESS: wholeNumber(0, 19).optional(),
 	...storeVariables,
 	LOG_LEVEL: z
 		.enum(['debug', 'info', 'warn', 'error', 'silent'], {
@@ -129,6 +130,7 @@ export function readSettings(mode, environment) {
 		quotaBytes: env.ACCOUNT_QUOTA_MB * 1e6,
 		minFreeBytes: env.MIN_FREE_DISK_MB * 1e6,
 		cacheBytes: env.CACHE_MB * 1e6,
+		cutNiceness: env.CUT_NICENESS ?? (isLocal ? 0 : 10),
 		logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
 	};
 }

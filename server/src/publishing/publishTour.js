@@ -30,9 +30,9 @@ async function storedCuts(db, tourKey) {
 }
 
 /** Runs the cutter, and blames a failure on the image by its user's name for it. */
-async function cutOrExplain({ log }, name, task) {
+async function cutOrExplain({ log, settings }, name, task) {
 	try {
-		await cutPictures(task);
+		await cutPictures({ ...task, niceness: settings.cutNiceness });
 	} catch (err) {
 		if (task.signal.aborted || describeError(err).status !== 500) throw err;
 		log.warn({ err }, 'an image could not be cut');
