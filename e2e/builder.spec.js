@@ -23,7 +23,12 @@ const expectRoom = (page, colour) =>
 	expect.poll(() => colourNameAt(page, { x: 0.75, y: 0.3 })).toBe(colour);
 
 async function centreOf(locator) {
-	const { x, y, width, height } = await locator.boundingBox();
+	// A marker has no box for the moment in which a saved edit rebuilds it.
+	let box;
+	await expect
+		.poll(async () => (box = await locator.boundingBox()))
+		.not.toBeNull();
+	const { x, y, width, height } = box;
 	return { x: x + width / 2, y: y + height / 2 };
 }
 
