@@ -1,5 +1,6 @@
 import { RuleError } from '@tours/core/RuleError';
 import { Asset } from 'expo-asset';
+import { strToU8 } from 'fflate';
 import {
 	appendBlob,
 	copy,
@@ -93,8 +94,9 @@ async function fetchBlob(uri) {
 	return response.blob();
 }
 
+// Fetching a `data:` address instead would hold each chunk until a late collection.
 export const appendBase64 = async (path, base64) =>
-	appendBlob(path, await fetchBlob(`data:;base64,${base64}`));
+	appendBlob(path, new Blob([strToU8(atob(base64), true)]));
 
 // A ZIP arrives in many small pieces, and a transaction for each would be slow.
 const writerBufferBytes = 4 * 1024 * 1024;
