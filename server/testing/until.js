@@ -1,10 +1,8 @@
 import { setTimeout as wait } from 'node:timers/promises';
 
-const PATIENCE_MS = 120_000;
-
 /** Asks until the answer is truthy, and returns it. */
-export async function until(ask) {
-	const deadline = Date.now() + PATIENCE_MS;
+export async function until(ask, patienceMs = 120_000) {
+	const deadline = Date.now() + patienceMs;
 	while (Date.now() < deadline) {
 		const answer = await ask();
 		if (answer) return answer;

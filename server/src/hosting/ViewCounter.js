@@ -41,11 +41,9 @@ export class ViewCounter {
 					.columns(['id', 'tourKey', 'sceneId', 'count'])
 					.expression(row)
 					.onConflict(conflict =>
-						conflict
-							.column('id')
-							.doUpdateSet(old => ({
-								count: old('viewCounts.count', '+', count),
-							})),
+						conflict.column('id').doUpdateSet(old => ({
+							count: old('viewCounts.count', '+', count),
+						})),
 					)
 					.execute();
 			}

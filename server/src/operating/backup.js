@@ -63,5 +63,8 @@ export async function fillFrom(services, folder, finish) {
 /** Marks each account, so that its devices send what the backup lacks. */
 export const restore = (services, folder) =>
 	fillFrom(services, folder, tx =>
-		tx.updateTable('users').set({ restoredAt: iso(services.now()) }).execute(),
+		tx
+			.updateTable('users')
+			.set({ restoredAt: iso(services.now()) })
+			.execute(),
 	);
