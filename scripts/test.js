@@ -34,15 +34,16 @@ function browserInstall() {
 		: ['npx playwright install chromium'];
 }
 
-await Promise.all([runInTurn(browserInstall()), run('npm run -s build')]);
 await Promise.all([
-	runInTurn(['npm run -s e2e']),
+	runInTurn([...browserInstall(), 'npm run -s lint']),
+	run('npm run -s build'),
+]);
+await Promise.all([
+	runInTurn(['npm run -s e2e', 'npm run -s check:native']),
 	runInTurn([
-		'npm run -s lint',
 		'npm test -s -w core -w imaging -w viewer -w server',
 		'node --test sample/*.test.js bench/links/scoring/*.test.js',
 		'npm test -s -w app -- --runInBand',
-		'npm run -s check:native',
 	]),
 ]);
 

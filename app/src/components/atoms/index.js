@@ -6,6 +6,7 @@ export { Field } from './Field/Field';
 export { Icon } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
 export { ImagingHost } from './ImagingHost/ImagingHost';
+export { List } from './List/List';
 export { Pager } from './Pager/Pager';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { QrCode } from './QrCode/QrCode';

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
-import { Button } from '@/components/atoms';
+import { Button, List } from '@/components/atoms';
 import { MediaTile, Notice } from '@/components/molecules';
 import { Page } from '@/components/template';
 import { useGridColumns } from '@/hooks/useGridColumns';
@@ -47,7 +46,7 @@ export const MediaOrder = observer(function MediaOrder({ navigation, route }) {
 		>
 			<Notice text={t('order.hint')} />
 			<View style={styles.area} onLayout={drag.onLayout}>
-				<FlashList
+				<List
 					ref={list}
 					data={items}
 					extraData={drag.places}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -7,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, Field, IconButton, Spinner } from '@/components/atoms';
+import { Button, Field, IconButton, List, Spinner } from '@/components/atoms';
 import {
 	EmptyState,
 	GraceNotice,
@@ -107,7 +106,7 @@ export const Properties = observer(function Properties({ navigation }) {
 			{shown.length === 0 ? (
 				<Nothing query={query} />
 			) : (
-				<FlashList
+				<List
 					key={columns}
 					data={shown}
 					numColumns={columns}

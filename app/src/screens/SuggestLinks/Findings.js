@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Text } from '@/components/atoms';
+import { List, Text } from '@/components/atoms';
 import {
 	Notice,
 	Row,
@@ -117,7 +116,7 @@ export const Findings = observer(function Findings({
 				/>
 			</View>
 			<View style={styles.list}>
-				<FlashList
+				<List
 					data={items}
 					keyExtractor={({ id }) => id}
 					getItemType={({ type }) => type}

@@ -1,11 +1,10 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Spinner } from '@/components/atoms';
+import { Button, List, Spinner } from '@/components/atoms';
 import { useGridColumns } from '@/hooks/useGridColumns';
 import { messageOf } from '@/services/dialogs';
 import { useStore } from '@/store';
@@ -68,7 +67,7 @@ export const MediaTab = observer(function MediaTab({
 			) : (
 				<>
 					<GridHeader grid={grid} />
-					<FlashList
+					<List
 						ref={list}
 						testID="media-grid"
 						data={grid.shown}
