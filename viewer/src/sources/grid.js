@@ -7,7 +7,11 @@
 //   isWhole  it covers the sphere     isLevel  it is already levelled
 //   isDecal  it lies over the picture isSpare  drawn if at hand, not fetched
 
+import { clamp } from '../stage/camera.js';
+
 const EDGE_SAMPLES = 40;
+// A little past the screen, since a tile's edge may bulge between two samples.
+const REACH = 1.005;
 
 export const wholePatch = (key, load) => ({
 	key,
@@ -52,7 +56,10 @@ export function tilePlace(level, column, row) {
 			: (pixel - middle) / level.density;
 	return {
 		centre: { yaw: (middle / level.width - 0.5) * 360 },
-		box: exact.map(toRadians),
+		// Neighbours overlap by half their border, so no pixel falls between them.
+		box: exact.map((pixel, side) =>
+			toRadians((pixel + padded[side]) / 2, side),
+		),
 		span: padded.map(toRadians),
 	};
 }
@@ -60,32 +67,37 @@ export function tilePlace(level, column, row) {
 /** `[column, row]` of each tile that crosses the screen's edge or lies inside. */
 export function visibleTiles({ width, height, side, columns, rows }, camera) {
 	const seen = new Set();
+	const see = (column, row) =>
+		seen.add(
+			clamp(row, 0, rows - 1) * columns + ((column + columns) % columns),
+		);
 	for (let step = 0; step <= EDGE_SAMPLES; step++) {
-		const along = (2 * step) / EDGE_SAMPLES - 1;
-		for (const edge of [-1, 1]) {
+		const along = ((2 * step) / EDGE_SAMPLES - 1) * REACH;
+		for (const edge of [-REACH, REACH]) {
 			for (const { yaw, pitch } of [
 				camera.pointAt(along, edge),
 				camera.pointAt(edge, along),
 			]) {
 				const column = Math.floor((((yaw / 360 + 0.5) % 1) * width) / side);
 				const row = Math.floor(((0.5 - pitch / 180) * height) / side);
-				seen.add(Math.min(row, rows - 1) * columns + column);
+				see(column, row);
 			}
 		}
 	}
-	const tiles = [];
-	for (let row = 0; row < rows; row++) {
+	for (let row = 0; row <= rows; row++) {
 		for (let column = 0; column < columns; column++) {
 			const corner = camera.positionOf({
 				yaw: ((column * side) / width - 0.5) * 360,
-				pitch: (0.5 - (row * side) / height) * 180,
+				pitch: (0.5 - Math.min(1, (row * side) / height)) * 180,
 			});
-			const isInside = corner.every(offset => Math.abs(offset) <= 1);
-			if (isInside || seen.has(row * columns + column))
-				tiles.push([column, row]);
+			if (corner.some(offset => Math.abs(offset) > REACH)) continue;
+			for (const each of [0, 1, 2, 3])
+				see(column - (each % 2), row - (each >> 1));
 		}
 	}
-	return tiles;
+	return [...seen]
+		.sort((a, b) => a - b)
+		.map(index => [index % columns, Math.floor(index / columns)]);
 }
 
 /** Of levels from coarse to fine, those up to the first that is fine enough. */
