@@ -63,7 +63,7 @@ async function publishedAt(request, link) {
 	expect(html).toContain(`"og:image" content="${addresses.at(-1)}"`);
 	const embedded = after => Buffer.from(html.match(after)[1], 'base64');
 	pictures['poster in the page'] = embedded(/webp;base64,([^"]+)/);
-	pictures['seed in the page'] = embedded(/"seed":"([^"]+)/);
+	pictures['seed in the page'] = embedded(/id="seed">"([^"]+)/);
 	return { addresses, pictures };
 }
 

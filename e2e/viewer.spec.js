@@ -283,6 +283,24 @@ test('the tour plays itself only when asked, and stops at a touch', async ({
 	expect(await play.getAttribute('aria-pressed')).toBe('false');
 });
 
+test('a door works while the opening view and the tour are still on their way', async ({
+	page,
+}) => {
+	const tour = await (await fetch(`${house.url}/tour.json`)).json();
+	const held = [];
+	for (const address of ['tour.json', `p/${tour.scenes[0].views[0].cut}/*`]) {
+		await page.route(`${house.url}/${address}`, route => held.push(route));
+	}
+	await page.goto(house.url, { waitUntil: 'domcontentloaded' });
+	await expect(button(page, 'Rooms')).toBeDisabled();
+	await button(page, 'Go to Living').tap();
+	await expectColour(page, 'yellow');
+
+	for (const route of held) await route.continue();
+	await expect(button(page, 'Rooms')).toBeEnabled();
+	await expect(button(page, 'Go to Loft')).toBeVisible();
+});
+
 test('failed pictures are retried, and a lost context is rebuilt', async ({
 	page,
 }) => {

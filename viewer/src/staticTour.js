@@ -1,5 +1,5 @@
 import { script, style } from '../dist/standalone.js';
-import { pageShell, scriptJson } from './pages/shell.js';
+import { dataScript, pageShell } from './pages/shell.js';
 
 export { diskCopy } from './pages/diskCopy.js';
 
@@ -21,7 +21,5 @@ export const staticIndexHtml = tour =>
 	pageShell({
 		title: tour.title,
 		style,
-		scripts:
-			`<script type="application/json" id="tour">${scriptJson(tour)}</script>` +
-			`<script>${script}</script>`,
+		scripts: `${dataScript('tour', tour)}<script>${script}</script>`,
 	});

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { notFound, prepareErrorReply } from '../http/errors.js';
 import { markup } from '../pages/html.js';
 import { sendPage } from '../pages/page.js';
-import { tourAssets } from '../tourPage/assets.js';
 import { renderTourPage } from '../tourPage/render.js';
 import { Links } from './Links.js';
 import { createMemory } from './memory.js';
@@ -43,7 +42,7 @@ const sighting = z.object({
 	sceneId: z.string().nullish(),
 });
 
-/** What visitors reach: pages, pictures and scripts, with no account. */
+/** What visitors reach: pages and pictures, with no account. */
 export async function hostingRoutes(app, { services }) {
 	const links = new Links(services);
 	const { cacheBytes } = services.settings;
@@ -133,17 +132,4 @@ export async function hostingRoutes(app, { services }) {
 			services.viewCounter.add(tourKey, sceneId);
 		return reply.code(204).send();
 	});
-
-	app.get('/v/:name', ({ params: { name } }, reply) =>
-		sendText(reply, `/v/${name}`, async () => {
-			const asset = (await tourAssets()).get(name);
-			if (!asset) throw notFound('file');
-			const headers = {
-				...discreet,
-				'content-type': asset.type,
-				'cache-control': `public, ${FOR_EVER}`,
-			};
-			return { text: asset.body, headers };
-		}),
-	);
 }

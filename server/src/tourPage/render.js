@@ -1,10 +1,12 @@
 import { placeOf } from '@tours/viewer/pages/address';
-import { escapeHtml, pageShell, scriptJson } from '@tours/viewer/pages/shell';
+import { dataScript, escapeHtml, pageShell } from '@tours/viewer/pages/shell';
 import { CARD, PANELS, POSTER, SEED } from '@tours/viewer/sources/cutLayout';
 import { cutUrl, viewAt } from '@tours/viewer/sources/cutSource';
 import { OPENING } from '@tours/viewer/stage/camera';
 import { builtViewer } from './assets.js';
 import { contactBar } from './contact.js';
+
+const MOST_NEARBY = 12;
 
 /** The screen shapes whose opening view reaches a panel, as a media query. */
 function shapesShowing({ beyond: [across, up] }) {
@@ -20,7 +22,7 @@ function shapesShowing({ beyond: [across, up] }) {
 const preloads = (base, cutId) =>
 	PANELS.map(
 		panel =>
-			`<link rel="preload" as="fetch" crossorigin media="${shapesShowing(panel)}" ` +
+			`<link rel="preload" as="image" fetchpriority="high" media="${shapesShowing(panel)}" ` +
 			`href="${escapeHtml(cutUrl(base, cutId, panel.name))}">`,
 	).join('');
 
@@ -44,13 +46,26 @@ function linkCard(tour, base, pageUrl) {
 		.join('');
 }
 
-/** Only the opening room, so that the first reply is as small for 200 as for 2. */
-const openingTour = (tour, scene) => ({
+/** Only some rooms, so that the first reply is as small for 200 as for 2. */
+const partOf = (tour, scenes) => ({
 	...tour,
 	isPartial: true,
-	floors: tour.floors.filter(floor => floor.id === scene.floorId),
-	scenes: [{ ...scene, hotspots: [], labels: [] }],
+	floors: tour.floors.filter(({ id }) =>
+		scenes.some(scene => scene.floorId === id),
+	),
+	scenes,
 });
+
+const unmarked = scene => ({ ...scene, hotspots: [], labels: [] });
+
+/** A room and those next door, so that its doors work before tour.json has come. */
+function nearby(tour, scene) {
+	const targets = new Set(scene.hotspots.map(each => each.targetSceneId));
+	const neighbours = tour.scenes
+		.filter(each => each !== scene && targets.has(each.id))
+		.slice(0, MOST_NEARBY);
+	return partOf(tour, [scene, ...neighbours.map(unmarked)]);
+}
 
 /**
  * The page of a tour from `planPublication`, opened at the room and view that
@@ -64,7 +79,7 @@ export async function renderTourPage({
 	query = {},
 	readPicture,
 }) {
-	const { style, script, csp, controlsName } = await builtViewer();
+	const { style, script, controlsScript, csp } = await builtViewer();
 	const place = placeOf(query);
 	const sceneOf = id => tour.scenes.find(scene => scene.id === id);
 	const linked = sceneOf(place.sceneId || tour.startSceneId);
@@ -80,10 +95,8 @@ export async function renderTourPage({
 	]);
 	const opening = {
 		base,
-		controls: `/v/${controlsName}`,
-		tour: openingTour(tour, scene),
+		tour: partOf(tour, [unmarked(scene)]),
 		view: { yaw, pitch, fov },
-		seed,
 	};
 
 	const html = pageShell({
@@ -98,8 +111,11 @@ export async function renderTourPage({
 			: '',
 		footer: agent ? contactBar(agent) : '',
 		scripts:
-			`<script type="application/json" id="opening">${scriptJson(opening)}</script>` +
-			`<script>${script}</script>`,
+			dataScript('opening', opening) +
+			`<script>${script}</script>` +
+			dataScript('seed', seed) +
+			dataScript('nearby', nearby(tour, scene)) +
+			`<script>${controlsScript}</script>`,
 	});
 	return { html, csp };
 }

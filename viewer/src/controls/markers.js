@@ -70,7 +70,7 @@ function makeDraggable(stage, marker, onMove) {
 /**
  * Real buttons over the picture for a scene's hotspots and labels. Given
  * `onMove`, they can be dragged, and blurs get a handle too, unless the scene
- * `locksBlurs`.
+ * `locksBlurs`. Returns the element that holds them.
  */
 export function addMarkers(stage, { onPress, onMove }) {
 	const layer = html('div', { class: 'markers' });
@@ -135,4 +135,5 @@ export function addMarkers(stage, { onPress, onMove }) {
 	stage.on('tour', build);
 	stage.on('frame', place);
 	if (stage.scene) build();
+	return layer;
 }

@@ -63,17 +63,21 @@ export function addVisitControls(stage, { planUrlOf, flatUrlOf, onPress }) {
 		button.append(html('span', {}, button.title));
 	}
 
-	if (stage.isFlat) addFlatView(stage, flatUrlOf);
-	else {
-		addMarkers(stage, {
-			onPress(marker) {
-				const { kind, item } = marker;
-				onPress?.(marker);
-				if (kind === 'hotspot') walk(stage, item);
-				else openSheet(stage, item.title, html('p', {}, item.text));
-			},
-		});
-	}
+	const markers = addMarkers(stage, {
+		onPress(marker) {
+			const { kind, item } = marker;
+			onPress?.(marker);
+			if (kind === 'hotspot') walk(stage, item);
+			else openSheet(stage, item.title, html('p', {}, item.text));
+		},
+	});
+
+	const play = playButton(stage);
+	const awaitAllRooms = () =>
+		(roomsButton.disabled = play.disabled = Boolean(stage.tour?.isPartial));
+	stage.on('tour', awaitAllRooms);
+	stage.on('scene', awaitAllRooms);
+	awaitAllRooms();
 
 	const lookingTools = [
 		motionButton(stage, tell),
@@ -85,11 +89,18 @@ export function addVisitControls(stage, { planUrlOf, flatUrlOf, onPress }) {
 		{ class: 'tools', 'aria-label': words.controls },
 		roomsButton,
 		mapToggle.button,
-		playButton(stage),
-		...(stage.isFlat ? [] : lookingTools),
+		play,
+		...lookingTools,
 		document.fullscreenEnabled && fullScreenButton(),
 	);
 	stage.element.before(heading(stage));
 	stage.element.after(tools, map.panel);
+
+	function goFlat() {
+		for (const each of [markers, ...lookingTools]) each.remove();
+		addFlatView(stage, flatUrlOf);
+	}
+	if (stage.isFlat) goFlat();
+	else stage.on('flat', goFlat);
 	return { tell };
 }

@@ -1,13 +1,15 @@
-// The rest of the published page, fetched once the first room is on its way.
+// The published page's second script, which arrives while the first runs.
 import { addHistory } from '../controls/history.js';
 import { addSharing } from '../controls/sharing.js';
 import { addVisitControls } from '../controls/visit.js';
 import { PLAN, WHOLE } from '../sources/cutLayout.js';
 import { cutUrl } from '../sources/cutSource.js';
+import { afterLull } from './painted.js';
+import { readData } from './shell.js';
 
 /* global CONTROLS_STYLE -- filled in by build.js */
 const RETRY_MS = 2000;
-const { stage, base } = document.currentScript.tourPage;
+const { stage, base } = document.querySelector('.stage').tourPage;
 
 async function fetchTour() {
 	const response = await fetch(`${base}/tour.json`, { priority: 'low' });
@@ -39,19 +41,24 @@ function countRooms() {
 	count();
 }
 
-const style = document.createElement('style');
-style.textContent = CONTROLS_STYLE;
-document.head.append(style);
+function addControls() {
+	const style = document.createElement('style');
+	style.textContent = CONTROLS_STYLE;
+	document.head.append(style);
 
-const { tell } = addVisitControls(stage, {
-	planUrlOf: plan => cutUrl(base, plan.cut, PLAN.name),
-	flatUrlOf: scene => cutUrl(base, scene.cut, WHOLE.name),
-});
-addSharing(stage, tell);
-addHistory(stage);
-countRooms();
-loadTour();
-// An update during a visit takes the old pictures away.
-stage.on('status', status => {
-	if (['failed', 'patchy'].includes(status)) loadTour();
-});
+	stage.setTour(readData('nearby'));
+	const { tell } = addVisitControls(stage, {
+		planUrlOf: plan => cutUrl(base, plan.cut, PLAN.name),
+		flatUrlOf: scene => cutUrl(base, scene.cut, WHOLE.name),
+	});
+	addSharing(stage, tell);
+	addHistory(stage);
+	countRooms();
+	loadTour();
+	// An update during a visit takes the old pictures away.
+	stage.on('status', status => {
+		if (['failed', 'patchy'].includes(status)) loadTour();
+	});
+}
+
+afterLull().then(addControls);

@@ -7,6 +7,7 @@ import { addGestures } from '../stage/gestures.js';
 import { createStage } from '../stage/stage.js';
 import { currentPlace } from './address.js';
 import { diskCopy } from './diskCopy.js';
+import { readData } from './shell.js';
 
 // A page on disk may not read its neighbours, but it may run them.
 const readDiskCopy = path =>
@@ -38,7 +39,7 @@ function start(tour, read) {
 	addHistory(stage);
 }
 
-const ownCopy = JSON.parse(document.querySelector('#tour').text);
+const ownCopy = readData('tour');
 if (location.protocol === 'file:') start(ownCopy, readDiskCopy);
 else {
 	fetch('tour.json')

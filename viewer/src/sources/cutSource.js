@@ -19,34 +19,45 @@ export const cutUrl = (base, cutId, name) => `${base}/p/${cutId}/${name}`;
 export const viewAt = (scene, { yaw, pitch }) =>
 	scene.views.find(view => !pitch && Math.abs(wrapYaw(view.yaw - yaw)) < 0.01);
 
+const fileAt = url => ({
+	key: url,
+	async load(options) {
+		const response = await fetch(url, options);
+		return createImageBitmap(await response.blob());
+	},
+});
+
+/** The panels of all a scene's views. A panel's `key` is its address. */
+export function panelsOf(base, camera) {
+	const { scene, view, isOpening } = camera;
+	const here = isOpening && viewAt(scene, view);
+	return scene.views.flatMap(each =>
+		PANELS.map(panel => ({
+			...fileAt(cutUrl(base, each.cut, panel.name)),
+			box: panel.box,
+			span: panel.span,
+			centre: { yaw: each.yaw },
+			isFlat: true,
+			isLevel: true,
+			isSpare: each !== here || !showsPanel(camera, panel),
+		})),
+	);
+}
+
 /** Draws a published scene from its arrival views, its tiles and a small whole. */
 export function createCutSource(base, seed) {
-	const file = (cutId, name) => ({
-		key: `${cutId}/${name}`,
-		async load(options) {
-			const response = await fetch(cutUrl(base, cutId, name), options);
-			return createImageBitmap(await response.blob());
-		},
-	});
-	const seedPatch = wholePatch('seed', () => createImageBitmap(seed.blob));
+	const file = (cutId, name) => fileAt(cutUrl(base, cutId, name));
+	const seedPatch = wholePatch('seed', async () =>
+		createImageBitmap(await seed.read()),
+	);
 
 	return (camera, tour, hasFailed) => {
-		const { scene, view, density } = camera;
+		const { scene, density } = camera;
 		const suitsViews = density <= VIEW_DENSITY * VIEW_STRETCH;
-		const here = camera.isOpening && viewAt(scene, view);
-		const panels = scene.views.flatMap(each =>
-			PANELS.map(panel => ({
-				...file(each.cut, panel.name),
-				box: panel.box,
-				span: panel.span,
-				centre: { yaw: each.yaw },
-				isFlat: true,
-				isLevel: true,
-				isSpare: each !== here || !showsPanel(camera, panel),
-			})),
-		);
+		const panels = panelsOf(base, camera);
+		const isArrival = panels.some(panel => !panel.isSpare);
 		// Where a picture fails, as AVIF does in an old browser, the next best is fetched.
-		const isCovered = here && suitsViews && !panels.some(hasFailed);
+		const isCovered = isArrival && suitsViews && !panels.some(hasFailed);
 		const tiles = [];
 		let isSpare = isCovered;
 		for (const level of levelsUpTo(levelsOf(scene.width), density).reverse()) {
@@ -58,12 +69,12 @@ export function createCutSource(base, seed) {
 			tiles.push(...ofLevel);
 			isSpare ||= !ofLevel.some(hasFailed);
 		}
-		const isSeeded = scene.cut === seed.cut;
 		const { key, load } = file(scene.cut, WHOLE.name);
+		const wholes = [wholePatch(key, load)];
+		if (scene.cut === seed.cut) wholes.push(seedPatch);
 		return [
 			...(suitsViews ? [...panels, ...tiles] : [...tiles, ...panels]),
-			{ ...wholePatch(key, load), isSpare: isCovered },
-			...(isSeeded ? [seedPatch] : []),
+			...wholes.map(whole => ({ ...whole, isSpare: isCovered })),
 			...tripodCover(tour),
 		];
 	};

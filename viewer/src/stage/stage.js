@@ -1,5 +1,6 @@
 import { createCamera, limitView, openingFov } from './camera.js';
 import { createSurface } from './surface.js';
+import { needed, uncovered } from './patches.js';
 
 const STEP_MS = 200;
 const STEP_ZOOM = 0.25;
@@ -8,6 +9,8 @@ const AHEAD_AFTER_MS = 200;
 const MOST_NEIGHBOURS = 6;
 const TURNS = [1, 45, -45, 90, -90, 135, -135, 180];
 
+const easeOut = time => 1 - (1 - time) ** 3;
+
 export const prefersStillness = () =>
 	matchMedia('(prefers-reduced-motion: reduce)').matches;
 
@@ -15,7 +18,7 @@ export const prefersStillness = () =>
  * Shows one scene of a tour in `element`, and draws only when something
  * changed. `source(camera, tour, hasFailed)` lists the patches that a camera
  * sees, best first.
- * Events: `tour`, `leave`, `scene`, `view`, `status` and `frame`.
+ * Events: `tour`, `leave`, `scene`, `view`, `status`, `flat` and `frame`.
  */
 export function createStage(element, source) {
 	const listeners = [];
@@ -50,7 +53,6 @@ export function createStage(element, source) {
 	const cameraOf = (scene, view) => createCamera(scene, view, screen);
 	const patchesOf = camera =>
 		source(camera, stage.tour, surface.textures.hasFailed);
-	const needed = patches => patches.filter(patch => !patch.isSpare);
 	const arrival = (scene, view) => ({
 		yaw: view?.yaw ?? scene.initialYaw,
 		pitch: view?.pitch ?? 0,
@@ -106,14 +108,17 @@ export function createStage(element, source) {
 		let progress = 0;
 		if (leaving && canShow) {
 			leaving.since ??= now;
-			progress = prefersStillness() ? 1 : (now - leaving.since) / STEP_MS;
-			if (progress >= 1) leaving = null;
+			const fades = leaving.patches.length && !prefersStillness();
+			const time = fades ? (now - leaving.since) / STEP_MS : 1;
+			progress = easeOut(time);
+			if (time >= 1) leaving = null;
 			else invalidate();
-		}
-		const layers = leaving ? [leavingLayer(progress)] : [];
+		} else if (leaving) leaving.since = null;
+		const layers = leaving?.patches.length ? [leavingLayer(progress)] : [];
 		if (canShow) {
-			layers.push({ camera, patches, opacity: leaving ? progress : 1 });
-			if (!leaving) shown = { ...camera, patches };
+			const seen = uncovered(patches, textures.of);
+			layers.push({ camera, patches: seen, opacity: leaving ? progress : 1 });
+			if (!leaving) shown = { ...camera, patches: seen };
 		}
 		const isMoreComing = !missing.every(textures.hasFailed);
 		if (layers.length) surface.show(layers, screen, isMoreComing);
@@ -132,17 +137,18 @@ export function createStage(element, source) {
 		return isMoreComing ? 'soft' : 'patchy';
 	}
 
+	function update(now) {
+		if (stage.isFlat) return 'flat';
+		if (!surface) return shown && !leaving ? 'soft' : 'waiting';
+		return surface.textures ? draw(surface.textures, now) : 'waiting';
+	}
+
 	function frame() {
 		if (!stage.scene) return;
 		const now = performance.now();
 		if (motion?.(now)) invalidate();
 		else motion = null;
-		const textures = surface?.textures;
-		const status = textures
-			? draw(textures, now)
-			: stage.isFlat
-				? 'flat'
-				: 'waiting';
+		const status = update(now);
 		if (status !== element.dataset.status) {
 			element.dataset.status = status;
 			stage.emit('status', status);
@@ -174,7 +180,13 @@ export function createStage(element, source) {
 		start() {
 			surface = createSurface(element, invalidate);
 			stage.isFlat = !surface;
+			if (stage.isFlat) stage.emit('flat');
 			frame();
+		},
+
+		/** Says that the page shows this view by other means until the stage can. */
+		standIn() {
+			shown = { ...stage.camera, patches: [] };
 		},
 
 		/** Keeps the scene and the view, if the new tour still has that scene. */
@@ -193,7 +205,7 @@ export function createStage(element, source) {
 			if (!scene) return;
 			if (stage.scene) stage.emit('leave');
 			if (shown && scene.id !== stage.scene?.id) {
-				leaving = { ...shown, isWalking };
+				leaving = { ...shown, isWalking, since: performance.now() };
 			}
 			motion = null;
 			ahead = [];
@@ -219,7 +231,9 @@ export function createStage(element, source) {
 	new ResizeObserver(() => {
 		// A screen under another has no size, and must keep its view.
 		if (!element.clientHeight) return;
+		const before = JSON.stringify(screen);
 		screen = measure();
+		if (JSON.stringify(screen) === before) return;
 		stage.look(stage.camera?.isOpening ? { fov: openingFov(screen) } : {});
 	}).observe(element);
 	return stage;
