@@ -1,13 +1,13 @@
 import {
 	CARD,
 	levelsOf,
-	PANELS,
 	POSTER,
 	SEED,
 	tileName,
 	WHOLE,
 } from '@tours/viewer/sources/cutLayout';
 import { cutUrl } from '@tours/viewer/sources/cutSource';
+import { panelsIn } from '@tours/viewer/sources/panels';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { drawn } from '../core/src/testing/images.js';
@@ -47,7 +47,7 @@ async function publishedAt(request, link) {
 	const [{ cut, views, width }] = tour.scenes;
 	const addressesIn = (cutId, names) =>
 		names.map(name => cutUrl(link, cutId, name));
-	const viewNames = [POSTER, ...PANELS].map(({ name }) => name);
+	const viewNames = [POSTER, ...panelsIn(views[0])].map(({ name }) => name);
 	const addresses = [
 		...addressesIn(cut, levelsOf(width).flatMap(tilesOf)),
 		...addressesIn(cut, [WHOLE.name, SEED.name]),

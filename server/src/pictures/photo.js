@@ -9,7 +9,7 @@ const MOST_PIXELS = 8192 * 4096;
 export const fromPixels = ({ data, width, height }) =>
 	sharp(data, { raw: { width, height, channels: 3 } });
 
-async function toPixels(pipeline) {
+export async function toPixels(pipeline) {
 	const { data, info } = await pipeline
 		.raw()
 		.toBuffer({ resolveWithObject: true });

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { VIEW_LAYOUT } from '@tours/viewer/sources/panels';
 
 // Raise this when cutting changes, so that the next publish recuts everything.
 const CUTTER_VERSION = 1;
@@ -56,7 +57,8 @@ export function planPublication(description) {
 			cut: cut(image, { kind: 'tiles', ...photo }),
 			views: [...arrivals.get(scene.id)].slice(0, MOST_VIEWS).map(yaw => ({
 				yaw,
-				cut: cut(image, { kind: 'view', ...facing(yaw) }),
+				layout: VIEW_LAYOUT,
+				cut: cut(image, { kind: 'view', layout: VIEW_LAYOUT, ...facing(yaw) }),
 			})),
 		};
 	});

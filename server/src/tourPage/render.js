@@ -1,30 +1,32 @@
 import { placeOf } from '@tours/viewer/pages/address';
 import { dataScript, escapeHtml, pageShell } from '@tours/viewer/pages/shell';
-import { CARD, PANELS, POSTER, SEED } from '@tours/viewer/sources/cutLayout';
+import { CARD, POSTER, SEED } from '@tours/viewer/sources/cutLayout';
 import { cutUrl, viewAt } from '@tours/viewer/sources/cutSource';
-import { OPENING } from '@tours/viewer/stage/camera';
+import { panelsIn } from '@tours/viewer/sources/panels';
 import { builtViewer } from './assets.js';
 import { contactBar } from './contact.js';
 
 const MOST_NEARBY = 12;
 
-/** The screen shapes whose opening view reaches a panel, as a media query. */
-function shapesShowing({ beyond: [across, up] }) {
+/** The screens that show a panel, as a media query. */
+function shapesShowing({ shapes: [narrowest, widest] }) {
 	const ratio = value => `${Math.round(1000 * value)}/1000`;
 	const limits = [
-		across && `(min-aspect-ratio:${ratio(across / OPENING.y)})`,
-		up && `(max-aspect-ratio:${ratio(OPENING.x / up)})`,
+		narrowest && `(min-aspect-ratio:${ratio(narrowest)})`,
+		widest < Infinity && `(max-aspect-ratio:${ratio(widest)})`,
 	];
 	return limits.filter(Boolean).join(' and ') || 'all';
 }
 
 /** Starts the panels that this screen shows before any script runs. */
-const preloads = (base, cutId) =>
-	PANELS.map(
-		panel =>
-			`<link rel="preload" as="image" fetchpriority="high" media="${shapesShowing(panel)}" ` +
-			`href="${escapeHtml(cutUrl(base, cutId, panel.name))}">`,
-	).join('');
+const preloads = (base, view) =>
+	panelsIn(view)
+		.map(
+			panel =>
+				`<link rel="preload" as="image" fetchpriority="high" media="${shapesShowing(panel)}" ` +
+				`href="${escapeHtml(cutUrl(base, view.cut, panel.name))}">`,
+		)
+		.join('');
 
 function linkCard(tour, base, pageUrl) {
 	const count = tour.scenes.length;
@@ -102,7 +104,7 @@ export async function renderTourPage({
 	const html = pageShell({
 		title: tour.title,
 		head:
-			(cutView ? preloads(base, cutView.cut) : '') +
+			(cutView ? preloads(base, cutView) : '') +
 			'<meta name="robots" content="noindex,nofollow">' +
 			linkCard(tour, base, pageUrl),
 		style,

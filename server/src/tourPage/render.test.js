@@ -96,3 +96,14 @@ test('a link opens its room and view; a senseless one opens the start', async ()
 		assert.deepEqual(await opened(query), [tour.startSceneId, { yaw: 0 }]);
 	}
 });
+
+test('a tour published with the first layout asks for the panels that it has', async () => {
+	const tour = tourOf(1);
+	delete tour.scenes[0].views[0].layout;
+	const { html } = await render(tour);
+	const sides = ['near', 'far', 'high', 'low'].flatMap(name => [
+		`${name}-left`,
+		`${name}-right`,
+	]);
+	assert.deepEqual(html.match(/[\w-]+(?=\.avif">)/g), ['middle', ...sides]);
+});

@@ -1,4 +1,4 @@
-import { VIEW_DENSITY } from '../sources/cutLayout.js';
+import { VIEW_DENSITY } from '../sources/panels.js';
 import { OPENING } from '../stage/camera.js';
 import { afterLull, painted } from './painted.js';
 

@@ -1,13 +1,7 @@
 import { wrapYaw } from '@tours/core/sphere';
-import {
-	levelsOf,
-	PANELS,
-	showsPanel,
-	tileName,
-	VIEW_DENSITY,
-	WHOLE,
-} from './cutLayout.js';
+import { levelsOf, tileName, WHOLE } from './cutLayout.js';
 import { levelsUpTo, tilePlace, visibleTiles, wholePatch } from './grid.js';
+import { panelsIn, showsPanel, VIEW_DENSITY } from './panels.js';
 import { tripodCover } from './tripodCover.js';
 
 // Zoomed in further than this, tiles hold more detail than a view.
@@ -32,7 +26,7 @@ export function panelsOf(base, camera) {
 	const { scene, view, isOpening } = camera;
 	const here = isOpening && viewAt(scene, view);
 	return scene.views.flatMap(each =>
-		PANELS.map(panel => ({
+		panelsIn(each).map(panel => ({
 			...fileAt(cutUrl(base, each.cut, panel.name)),
 			box: panel.box,
 			span: panel.span,

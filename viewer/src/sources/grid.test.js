@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createCamera, limitView, openingFov } from '../stage/camera.js';
-import { PANELS, showsPanel } from './cutLayout.js';
 import { createLevel, visibleTiles } from './grid.js';
+import { panelsIn, showsPanel, VIEW_LAYOUT } from './panels.js';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const screens = fc.record({
@@ -56,16 +56,19 @@ test('every point on screen lies in a tile that is fetched', () => {
 	);
 });
 
-test('the panels that a screen fetches cover its opening view', () => {
+test('the panels that a screen fetches cover its opening view, in either layout', () => {
 	assert.equal(Math.round(openingFov({ width: 390, height: 844 })), 85);
+	const views = fc.constantFrom({}, { layout: VIEW_LAYOUT });
 	const edges = between(-0.9999, 0.9999);
 	check(
-		fc.property(screens, edges, edges, (screen, across, up) => {
+		fc.property(views, screens, edges, edges, (view, screen, across, up) => {
 			const camera = createCamera({}, { fov: openingFov(screen) }, screen);
 			const [x, y] = [across * camera.x, up * camera.y];
-			return PANELS.filter(panel => showsPanel(camera, panel)).some(
-				({ box }) => box[0] <= x && y <= box[1] && x <= box[2] && box[3] <= y,
-			);
+			return panelsIn(view)
+				.filter(panel => showsPanel(camera, panel))
+				.some(
+					({ box }) => box[0] <= x && y <= box[1] && x <= box[2] && box[3] <= y,
+				);
 		}),
 	);
 });
