@@ -83,7 +83,7 @@ export function photographRoom({ pose, fov, ...view }) {
 }
 
 /** What a perfect stitch would be. */
-export const panoramaOfRoom = ({ width, isBare }) =>
-	draw({ width, height: width / 2, isBare }, (x, y) =>
+export const panoramaOfRoom = ({ width, ...view }) =>
+	draw({ ...view, width, height: width / 2 }, (x, y) =>
 		toVector({ yaw: (360 * x) / width - 180, pitch: 90 - (360 * y) / width }),
 	);

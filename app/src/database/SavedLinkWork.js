@@ -16,25 +16,25 @@ export class SavedLinkWork extends KeptWork {
 	async load(keys) {
 		const params = [JSON.stringify(keys)];
 		const scenes = await this.database.all(
-			`SELECT key, frame FROM link_scenes WHERE key ${AMONG_KEYS} ORDER BY seq`,
+			`SELECT key, room FROM link_scenes WHERE key ${AMONG_KEYS} ORDER BY seq`,
 			params,
 		);
 		const pairs = await this.database.all(
 			`SELECT key_a AS keyA, key_b AS keyB, poses FROM link_pairs WHERE key_b ${AMONG_KEYS}`,
 			params,
 		);
-		for (const { key, frame } of scenes) super.addScene(key, JSON.parse(frame));
+		for (const { key, room } of scenes) super.addScene(key, JSON.parse(room));
 		super.addPairs(
 			pairs.map(row => ({ ...row, poses: JSON.parse(row.poses) })),
 		);
 	}
 
-	async addScene(key, frame) {
+	async addScene(key, room) {
 		await this.database.run(
-			'INSERT OR IGNORE INTO link_scenes (key, frame) SELECT key, ? FROM images WHERE key = ?',
-			[JSON.stringify(frame), key],
+			'INSERT OR IGNORE INTO link_scenes (key, room) SELECT key, ? FROM images WHERE key = ?',
+			[JSON.stringify(room), key],
 		);
-		super.addScene(key, frame);
+		super.addScene(key, room);
 	}
 
 	async addPairs(pairs) {

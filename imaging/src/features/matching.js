@@ -2,6 +2,8 @@ import { DESCRIPTOR_WORDS } from './descriptor.js';
 
 // Of the first 128 bits. Most candidates fail this, and cost a third.
 const MAX_SKETCH_DISTANCE = 40;
+// The whole distance is hardly ever less than this many times the sketch's.
+const LEAST_GROWTH = 2;
 // Of all 384 bits. A poor match must not pass for want of a rival.
 const FARTHEST_RIVAL = 110;
 
@@ -23,14 +25,6 @@ function nibbleCounts(word) {
 	return ((pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333)) | 0;
 }
 
-const blockDistance = (a, i, b, j) =>
-	countBits(
-		a[i] ^ b[j],
-		a[i + 1] ^ b[j + 1],
-		a[i + 2] ^ b[j + 2],
-		a[i + 3] ^ b[j + 3],
-	);
-
 /** For each descriptor: its nearest, that distance, and the runner-up's. */
 const nearestTable = count => ({
 	index: new Int32Array(count).fill(-1),
@@ -48,13 +42,16 @@ function offer({ index, best, second }, at, candidate, distance) {
 	}
 }
 
-function compareWithRange(a, i, b, start, end, toA, toB) {
+function compareWith(candidates, a, i, b, toA, toB) {
 	const at = i * DESCRIPTOR_WORDS;
+	const rivalsOfA = toA.second;
+	const rivalsOfB = toB.second;
 	const a0 = a[at];
 	const a1 = a[at + 1];
 	const a2 = a[at + 2];
 	const a3 = a[at + 3];
-	for (let j = start; j < end; j++) {
+	for (let n = 0; n < candidates.length; n++) {
+		const j = candidates[n];
 		const k = j * DESCRIPTOR_WORDS;
 		const sketch = countBits(
 			a0 ^ b[k],
@@ -62,31 +59,42 @@ function compareWithRange(a, i, b, start, end, toA, toB) {
 			a2 ^ b[k + 2],
 			a3 ^ b[k + 3],
 		);
-		if (sketch > MAX_SKETCH_DISTANCE) continue;
-		const distance =
-			sketch +
-			blockDistance(a, at + 4, b, k + 4) +
-			blockDistance(a, at + 8, b, k + 8);
+		// Signs are joined, not tested in turn, since a wrongly guessed branch is slow.
+		const least = sketch * LEAST_GROWTH;
+		const lead = (rivalsOfA[i] - least) & (rivalsOfB[j] - least);
+		if ((lead | (MAX_SKETCH_DISTANCE - sketch)) < 0) continue;
+		let distance = sketch;
+		for (let word = 4; word < DESCRIPTOR_WORDS; word += 4) {
+			const p = at + word;
+			const q = k + word;
+			distance += countBits(
+				a[p] ^ b[q],
+				a[p + 1] ^ b[q + 1],
+				a[p + 2] ^ b[q + 2],
+				a[p + 3] ^ b[q + 3],
+			);
+		}
 		offer(toA, i, j, distance);
 		offer(toB, j, i, distance);
 	}
 }
 
+export const indicesOf = descriptors =>
+	new Int32Array(descriptors.length / DESCRIPTOR_WORDS).map((_, i) => i);
+
 /**
  * The nearest of `b` to each descriptor of `a`, as `{indexA, indexB, distance,
  * ratio}`. `ratio` is the distance over that of the closest rivals on both
- * sides: the lower, the surer. `ranges`, if given, holds for each of `a` the
- * start and the end of the part of `b` to search.
+ * sides: the lower, the surer. `candidatesOf(indexA)`, if given, lists the only
+ * indices of `b` to try.
  */
-export function matchDescriptors(a, b, { maxRatio = 0.8, ranges } = {}) {
+export function matchDescriptors(a, b, { maxRatio = 0.8, candidatesOf } = {}) {
 	const countA = a.length / DESCRIPTOR_WORDS;
-	const countB = b.length / DESCRIPTOR_WORDS;
+	const all = indicesOf(b);
 	const toA = nearestTable(countA);
-	const toB = nearestTable(countB);
+	const toB = nearestTable(all.length);
 	for (let i = 0; i < countA; i++) {
-		const start = ranges ? ranges[2 * i] : 0;
-		const end = ranges ? ranges[2 * i + 1] : countB;
-		compareWithRange(a, i, b, start, end, toA, toB);
+		compareWith(candidatesOf?.(i) ?? all, a, i, b, toA, toB);
 	}
 	const matches = [];
 	for (let indexA = 0; indexA < countA; indexA++) {

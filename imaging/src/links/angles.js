@@ -8,3 +8,6 @@ export const poseGap = (a, b) =>
 		Math.abs(wrap(a.direction - b.direction)),
 		Math.abs(wrap(a.direction + a.heading - b.direction - b.heading)),
 	);
+
+/** How far an angle is from the nearest quarter-turn. */
+export const offWalls = angle => wrap(4 * angle) / 4;

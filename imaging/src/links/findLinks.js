@@ -2,7 +2,7 @@
 import { PARTNERS } from './signature.js';
 
 // Finding one scene's features takes about as long as comparing this many pairs.
-const SCENE_COST = 14;
+const SCENE_COST = 7;
 
 export const pairKey = (keyA, keyB) => `${keyA} ${keyB}`;
 
@@ -14,12 +14,12 @@ const filesOf = ({ stem }) => ({
 async function describeScene(scene, kept, run) {
 	const { key, picture, tilt } = scene;
 	try {
-		const frame = await run('linkFeatures', {
+		const room = await run('linkFeatures', {
 			picture,
 			tilt,
 			...filesOf(scene),
 		});
-		await kept.addScene(key, frame);
+		await kept.addScene(key, room);
 	} catch (error) {
 		// One damaged photo is left unplaced; it does not stop the rest.
 		if (error.code !== 'unreadable_picture') throw error;
@@ -59,7 +59,7 @@ async function sightAll(scenes, kept, run) {
 		}))
 		.filter(({ a, b }) => a !== undefined && b !== undefined);
 	const rooms = scenes.map(({ key, floorId }) => ({
-		frame: kept.frames.get(key),
+		...kept.rooms.get(key),
 		floorId,
 	}));
 	const sightings = await run('linkSightings', { rooms, pairs });
@@ -81,7 +81,7 @@ export async function findLinks(allScenes, { kept, run, onProgress }) {
 		[...allScenes].reverse().map(scene => [scene.key, scene]),
 	);
 	const scenes = allScenes.filter(scene => byKey.get(scene.key) === scene);
-	const fresh = scenes.filter(({ key }) => !kept.frames.has(key));
+	const fresh = scenes.filter(({ key }) => !kept.rooms.has(key));
 	const pairsEach = Math.min(PARTNERS, scenes.length - (fresh.length + 1) / 2);
 	const describing =
 		fresh.length > 0 ? SCENE_COST / (SCENE_COST + pairsEach) : 0;
@@ -92,7 +92,7 @@ export async function findLinks(allScenes, { kept, run, onProgress }) {
 	}
 
 	// In order of arrival, so that a room put in the middle changes no partners.
-	const arrived = [...kept.frames.keys()].flatMap(key => byKey.get(key) ?? []);
+	const arrived = [...kept.rooms.keys()].flatMap(key => byKey.get(key) ?? []);
 	const waiting = (await partnersOf(arrived, run))
 		.map((partners, i) => ({
 			scene: arrived[i],
@@ -110,7 +110,7 @@ export async function findLinks(allScenes, { kept, run, onProgress }) {
 	}
 
 	return sightAll(
-		scenes.filter(({ key }) => kept.frames.has(key)),
+		scenes.filter(({ key }) => kept.rooms.has(key)),
 		kept,
 		run,
 	);
@@ -118,13 +118,13 @@ export async function findLinks(allScenes, { kept, run, onProgress }) {
 
 /** The finder's results so far, in memory. A subclass may also save them. */
 export class KeptWork {
-	/** Each photo's room frame by its key, in order of arrival. */
-	frames = new Map();
+	/** Each photo's `{frame, openings}` by its key, in order of arrival. */
+	rooms = new Map();
 	/** `{keyA, keyB, poses}` by pairKey; A arrived first. */
 	pairs = new Map();
 
-	addScene(key, frame) {
-		this.frames.set(key, frame);
+	addScene(key, room) {
+		this.rooms.set(key, room);
 	}
 
 	addPairs(pairs) {

@@ -3,9 +3,15 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { imageToLevel, levelToImage, wrapYaw } from '@tours/core/sphere';
+import {
+	angleBetween,
+	imageToLevel,
+	levelToImage,
+	wrapYaw,
+} from '@tours/core/sphere';
 import sharp from 'sharp';
 import { nodeIo } from '../../testing/nodeIo.js';
+import { panoramaOfRoom } from '../../testing/room.js';
 import { bearingsAlong, bearingsOf } from './aiming.js';
 import { findLinks, KeptWork } from './findLinks.js';
 import { chooseSuggestions } from './suggestions.js';
@@ -127,9 +133,25 @@ test('a dark photo from a tilted camera is placed in its own frame', async () =>
 	]);
 	const [{ confident, pointA, pointB }] = sightings;
 	assert.ok(confident);
-	assert.ok(degreesOff(pointA, trueHotspot(living.id, dining.id)) < 5);
-	assert.ok(
-		degreesOff(pointB, levelToImage(trueHotspot(dining.id, living.id), tilt)) <
-			5,
-	);
+	const [inGoodLight] = (await find([living, dining])).sightings;
+	assert.ok(angleBetween(pointA, inGoodLight.pointA) < 3);
+	assert.ok(angleBetween(pointB, levelToImage(inGoodLight.pointB, tilt)) < 3);
+});
+
+test('a camera up the stairs is found, though it is on another floor', async () => {
+	const positions = { below: [-0.5, -0.4, -0.6], above: [0.5, 0.4, 1] };
+	const scenes = [];
+	for (const [id, position] of Object.entries(positions)) {
+		const picture = join(folder, `${id}.jpg`);
+		await nodeIo().writeJpeg(
+			picture,
+			panoramaOfRoom({ width: 1024, position }),
+		);
+		scenes.push(sceneOf({ id, floorId: id, picture }));
+	}
+	const [{ confident, pointA, pointB }] = (await find(scenes)).sightings;
+	assert.ok(confident);
+	assert.ok(degreesOff(pointA, { yaw: 32 }) < 10, `${pointA.yaw}`);
+	assert.ok(degreesOff(pointB, { yaw: -148 }) < 10, `${pointB.yaw}`);
+	assert.ok(pointA.pitch > 10 && pointB.pitch < -20);
 });

@@ -7,12 +7,11 @@
 // A point whose level distance from B is `ratio` times that from A lies as far
 // to the side of the line AB, and as high, seen from either. Its two sizes tell
 // the ratio roughly. A match scores by how well one ratio explains all three.
-import { matchWeight } from './poseEvidence.js';
 
 const ANGLE_NOISE = 0.0028;
 const NOISE_PER_SIZE = 0.18;
 const RATIO_NOISE = 0.13;
-const MAX_MISFIT = 9;
+export const MAX_MISFIT = 9;
 const CELL = (5 * Math.PI) / 180;
 const CELL_ROWS = 64;
 const CELLS = 128 * CELL_ROWS;
@@ -30,7 +29,7 @@ export function toPoint(match) {
 	const [stretchA, stretchB] = [1 + slopeA ** 2, 1 + slopeB ** 2];
 	return {
 		match,
-		weight: matchWeight(match),
+		weight: match.weight,
 		sinA: Math.sin(yawA),
 		cosA: Math.cos(yawA),
 		sinB: Math.sin(yawB),
@@ -45,12 +44,20 @@ export function toPoint(match) {
 		cellB: cellOf(yawB, slopeB),
 		misfit: Infinity,
 		parallax: NaN,
+		ratio: NaN,
+		side: NaN,
+		height: NaN,
+		sideB: NaN,
+		aheadB: NaN,
+		heightB: NaN,
+		worth: NaN,
 	};
 }
 
 /**
  * Sets each point's `misfit` (a chi-square) and `parallax` (the cameras' distance
- * over the point's distance from A: near 0 far away, negative behind them).
+ * over the point's distance from A: near 0 far away, negative behind them), and
+ * the terms that they come from.
  */
 export function fitPoints(points, { direction, heading, tiltX, tiltZ, climb }) {
 	const sinA = Math.sin(direction);
@@ -77,6 +84,12 @@ export function fitPoints(points, { direction, heading, tiltX, tiltZ, climb }) {
 		const side = sideA - ratio * sideB;
 		const height = heightA - ratio * heightB;
 		const size = ratio - p.sizeRatio;
+		p.ratio = ratio;
+		p.side = side;
+		p.height = height;
+		p.sideB = sideB;
+		p.aheadB = aheadB;
+		p.heightB = heightB;
 		p.parallax = aheadA - ratio * aheadB;
 		p.misfit =
 			p.parallax < -0.02
@@ -92,19 +105,24 @@ export const fits = (point, slack = 1) => point.misfit < MAX_MISFIT * slack;
 const crowdsInA = new Uint8Array(CELLS);
 const crowdsInB = new Uint8Array(CELLS);
 
-/** A weighted count of the points that agree with a pose. Best points first. */
-export function scorePose(points, pose) {
+/**
+ * A weighted count of the points that agree with a pose, to which each gives its
+ * `worth`. Best points first.
+ */
+export function scorePose(points, pose, slack = 1) {
 	fitPoints(points, pose);
+	const limit = MAX_MISFIT * slack;
 	let score = 0;
 	for (let i = 0; i < points.length; i++) {
 		const p = points[i];
-		if (p.misfit >= MAX_MISFIT) continue;
+		p.worth = 0;
+		if (p.misfit >= limit) continue;
 		// Each further point in a cell counts less, so that one rug cannot win alone.
 		const crowd = Math.max(++crowdsInA[p.cellA], ++crowdsInB[p.cellB]);
 		// A far point fits any direction, so it says little.
 		const nearness = Math.min(1, 0.3 + Math.abs(p.parallax) * 4);
-		score +=
-			(p.weight * (1 - p.misfit / MAX_MISFIT) * nearness) / (crowd * crowd);
+		p.worth = (p.weight * (1 - p.misfit / limit) * nearness) / (crowd * crowd);
+		score += p.worth;
 	}
 	for (let i = 0; i < points.length; i++) {
 		crowdsInA[points[i].cellA] = 0;

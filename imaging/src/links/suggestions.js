@@ -26,8 +26,7 @@ class Groups {
 	}
 }
 
-const merit = ({ consecutive, odds, distance }) =>
-	((odds + 2) / distance) * (consecutive ? 1.35 : 1);
+const merit = ({ odds, distance }) => (odds + 2) / Math.max(1, distance);
 
 /**
  * The shortest, surest links that connect the scenes, then very sure ones that

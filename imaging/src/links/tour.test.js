@@ -13,9 +13,13 @@ const cameras = [
 	{ x: 4, z: 0.3, turn: Math.PI },
 	{ x: 4, z: 2.5, turn: 0 },
 ];
-const rooms = cameras.map(() => ({ frame: rotation({}) }));
+const rooms = cameras.map(() => ({
+	frame: rotation({}),
+	openings: Array(120).fill(1),
+}));
 const truly = (a, b, evidence) => ({
 	...poseBetween(cameras[a], cameras[b]),
+	climb: 0,
 	evidence,
 });
 const lookAlike = evidence => ({
@@ -70,6 +74,19 @@ test('a room with two equally likely poses is not guessed', () => {
 		pair(0, 1, truly(0, 1, 8), lookAlike(8)),
 	]);
 	assert.deepEqual(chooseSuggestions(sightings), []);
+});
+
+test('a look-alike at the same height on another floor is not believed', () => {
+	const storeys = rooms.map((room, floorId) => ({ ...room, floorId }));
+	assert.equal(findSightings(storeys, [seen(0, 1, 8)])[0].confident, false);
+});
+
+test('a hotspot moves to the door beside the line between two cameras', () => {
+	const openings = rooms[0].openings.map((_, i) => (i === 33 ? 30 : 0));
+	const [{ pointA }] = findSightings(rooms.with(0, { ...rooms[0], openings }), [
+		seen(0, 1, 15),
+	]);
+	near(pointA.yaw, 99);
 });
 
 test("the user's links are built on, and never offered again", () => {
