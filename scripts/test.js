@@ -42,7 +42,7 @@ await Promise.all([
 	runInTurn(['npm run -s e2e', 'npm run -s check:native']),
 	runInTurn([
 		'npm test -s -w core -w imaging -w viewer -w server',
-		'node --test sample/*.test.js bench/links/scoring/*.test.js',
+		'node --test sample/*.test.js bench/links/*/*.test.js',
 		'npm test -s -w app -- --runInBand',
 	]),
 ]);
