@@ -1,9 +1,9 @@
 import { DESCRIPTOR_WORDS } from './descriptor.js';
 
-// Of the first 128 bits. Most candidates fail this, and cost a third.
+// Of the first 128 bits, the sketch. Most candidates fail there, at a third of the cost.
 const MAX_SKETCH_DISTANCE = 40;
-// The whole distance is hardly ever less than this many times the sketch's.
-const LEAST_GROWTH = 2;
+// A sketch this much worse than the best rarely belongs to the nearest or its rival.
+const SKETCH_SLACK = 8;
 // Of all 384 bits. A poor match must not pass for want of a rival.
 const FARTHEST_RIVAL = 110;
 
@@ -42,38 +42,51 @@ function offer({ index, best, second }, at, candidate, distance) {
 	}
 }
 
-function compareWith(candidates, a, i, b, toA, toB) {
-	const at = i * DESCRIPTOR_WORDS;
-	const rivalsOfA = toA.second;
-	const rivalsOfB = toB.second;
+/** Fills `sketches` with the distances of the first 128 bits, and returns the least. */
+function compareSketches(candidates, a, at, b, sketches) {
 	const a0 = a[at];
 	const a1 = a[at + 1];
 	const a2 = a[at + 2];
 	const a3 = a[at + 3];
+	let least = MAX_SKETCH_DISTANCE;
 	for (let n = 0; n < candidates.length; n++) {
-		const j = candidates[n];
-		const k = j * DESCRIPTOR_WORDS;
+		const k = candidates[n] * DESCRIPTOR_WORDS;
 		const sketch = countBits(
 			a0 ^ b[k],
 			a1 ^ b[k + 1],
 			a2 ^ b[k + 2],
 			a3 ^ b[k + 3],
 		);
-		// Signs are joined, not tested in turn, since a wrongly guessed branch is slow.
-		const least = sketch * LEAST_GROWTH;
-		const lead = (rivalsOfA[i] - least) & (rivalsOfB[j] - least);
-		if ((lead | (MAX_SKETCH_DISTANCE - sketch)) < 0) continue;
-		let distance = sketch;
-		for (let word = 4; word < DESCRIPTOR_WORDS; word += 4) {
-			const p = at + word;
-			const q = k + word;
-			distance += countBits(
-				a[p] ^ b[q],
-				a[p + 1] ^ b[q + 1],
-				a[p + 2] ^ b[q + 2],
-				a[p + 3] ^ b[q + 3],
-			);
-		}
+		sketches[n] = sketch;
+		least = Math.min(least, sketch);
+	}
+	return least;
+}
+
+function restOfDistance(a, at, b, k) {
+	let distance = 0;
+	for (let word = 4; word < DESCRIPTOR_WORDS; word += 4) {
+		const p = at + word;
+		const q = k + word;
+		distance += countBits(
+			a[p] ^ b[q],
+			a[p + 1] ^ b[q + 1],
+			a[p + 2] ^ b[q + 2],
+			a[p + 3] ^ b[q + 3],
+		);
+	}
+	return distance;
+}
+
+function compareWith(candidates, a, i, b, { toA, toB, sketches }) {
+	const at = i * DESCRIPTOR_WORDS;
+	const least = compareSketches(candidates, a, at, b, sketches);
+	const limit = Math.min(MAX_SKETCH_DISTANCE, least + SKETCH_SLACK);
+	for (let n = 0; n < candidates.length; n++) {
+		if (sketches[n] > limit) continue;
+		const j = candidates[n];
+		const distance =
+			sketches[n] + restOfDistance(a, at, b, j * DESCRIPTOR_WORDS);
 		offer(toA, i, j, distance);
 		offer(toB, j, i, distance);
 	}
@@ -93,8 +106,9 @@ export function matchDescriptors(a, b, { maxRatio = 0.8, candidatesOf } = {}) {
 	const all = indicesOf(b);
 	const toA = nearestTable(countA);
 	const toB = nearestTable(all.length);
+	const tables = { toA, toB, sketches: new Uint8Array(all.length) };
 	for (let i = 0; i < countA; i++) {
-		compareWith(candidatesOf?.(i) ?? all, a, i, b, toA, toB);
+		compareWith(candidatesOf?.(i) ?? all, a, i, b, tables);
 	}
 	const matches = [];
 	for (let indexA = 0; indexA < countA; indexA++) {

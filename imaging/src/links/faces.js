@@ -27,11 +27,11 @@ function wallFace(turn, { focal, span: [side, above, below], ...search }) {
 
 // Neighbouring walls overlap. Fine detail is sought only near eye level, where
 // the next room shows, small, through its door.
-const WHOLE_WALL = { focal: 185, span: [2, 1.1, 1.4], count: 800 };
+const WHOLE_WALL = { focal: 185, span: [2, 1.1, 1.4], count: 850 };
 const WALL_DETAIL = {
 	focal: 2 * WHOLE_WALL.focal,
-	span: [1.2, 0.5, 0.6],
-	count: 500,
+	span: [1.1, 0.42, 0.52],
+	count: 350,
 	octaves: 1,
 	isDetail: true,
 };
@@ -57,16 +57,16 @@ export const FACES = [
 		surface: 'floor',
 		up: -1,
 		focal: 110,
-		side: 640,
-		count: 900,
+		side: 560,
+		count: 400,
 		blindRadius: 0.45,
 	}),
 	levelFace({
 		surface: 'ceiling',
 		up: 1,
 		focal: 70,
-		side: 480,
-		count: 250,
+		side: 400,
+		count: 200,
 		blindRadius: 0.15,
 	}),
 ];

@@ -3,17 +3,14 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import {
-	angleBetween,
-	imageToLevel,
-	levelToImage,
-	wrapYaw,
-} from '@tours/core/sphere';
+import { angleBetween, levelToImage, wrapYaw } from '@tours/core/sphere';
 import sharp from 'sharp';
 import { nodeIo } from '../../testing/nodeIo.js';
 import { panoramaOfRoom } from '../../testing/room.js';
+import { spoilPhoto } from '../../testing/spoilPhoto.js';
 import { bearingsAlong, bearingsOf } from './aiming.js';
 import { findLinks, KeptWork } from './findLinks.js';
+import { PICTURE_SIZE } from './sceneFeatures.js';
 import { chooseSuggestions } from './suggestions.js';
 import {
 	hotspots,
@@ -110,22 +107,12 @@ test('a damaged or repeated photo is left out, and the rest are linked', async (
 
 test('a dark photo from a tilted camera is placed in its own frame', async () => {
 	const tilt = { pitch: 9, roll: -12 };
-	const [width, height] = [2048, 1024];
-	const level = await nodeIo().readPixels(dining.picture, { width, height });
-	const data = new Uint8ClampedArray(level.data.length).fill(255);
-	for (let i = 0; i < width * height; i++) {
-		const point = {
-			yaw: (((i % width) + 0.5) / width - 0.5) * 360,
-			pitch: (0.5 - (Math.floor(i / width) + 0.5) / height) * 180,
-		};
-		const { yaw, pitch } = imageToLevel(point, tilt);
-		const from =
-			Math.floor((0.5 - pitch / 180) * height) * width +
-			Math.floor((yaw / 360 + 0.5) * width);
-		for (let c = 0; c < 3; c++) data[4 * i + c] = level.data[4 * from + c] / 4;
-	}
+	const level = await nodeIo().readPixels(dining.picture, PICTURE_SIZE);
 	const picture = join(folder, 'tilted.jpg');
-	await nodeIo().writeJpeg(picture, { data, width, height });
+	await nodeIo().writeJpeg(
+		picture,
+		spoilPhoto(level, tilt, value => value / 4),
+	);
 
 	const { sightings } = await find([
 		living,

@@ -8,11 +8,11 @@ import { matchWeight } from './witnesses.js';
 
 const MOST_AT_ONE_HEIGHT = 700;
 const MOST_AT_OTHER_HEIGHTS = 200;
-const USUAL_STARTS = 5;
-const OTHER_STARTS = 3;
+const USUAL_STARTS = 4;
+const OTHER_STARTS = 2;
 const SAME_START = 15 * RADIANS;
 const SAME_POSE = 0.25;
-const FINALISTS = 12;
+const FINALISTS = 9;
 
 function bestPoints(matches) {
 	for (const match of matches) match.weight = matchWeight(match);

@@ -7,7 +7,7 @@ import { indicesOf, matchDescriptors } from '../features/matching.js';
 import { countSupport } from './matchSupport.js';
 
 // Loose: the pose, not the descriptor, tells true matches from false.
-const MAX_RATIO = 1.05;
+const MAX_RATIO = 1;
 const MAX_RATIO_AT_ANY_HEIGHT = 0.95;
 const HEIGHT_SLACK = 0.3;
 const LEVEL_ERROR = 0.02;

@@ -25,8 +25,8 @@ export const matchWeight = match =>
 
 function areClose(yaw, slope, otherYaw, otherSlope) {
 	const stretch = Math.abs(1 + slope * otherSlope);
-	const across = wrap(yaw - otherYaw) ** 2 / stretch;
-	return across + ((slope - otherSlope) / stretch) ** 2 < CROWD_RADIUS ** 2;
+	const left = CROWD_RADIUS ** 2 - ((slope - otherSlope) / stretch) ** 2;
+	return left > 0 && wrap(yaw - otherYaw) ** 2 / stretch < left;
 }
 
 /** How many better inliers lie on almost the same spot of either photo. */
