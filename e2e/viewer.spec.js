@@ -10,6 +10,7 @@ import {
 	beSmallPhone,
 	compassPhoto,
 	middleOf,
+	openSharp,
 	publishRooms,
 	swipe,
 } from './viewerTours.js';
@@ -299,6 +300,28 @@ test('a door works while the opening view and the tour are still on their way', 
 	for (const route of held) await route.continue();
 	await expect(button(page, 'Rooms')).toBeEnabled();
 	await expect(button(page, 'Go to Loft')).toBeVisible();
+});
+
+test('a room fills the screen after a slight zoom, and turned while the next is awaited', async ({
+	page,
+}) => {
+	const { scenes } = await (await fetch(`${house.url}/tour.json`)).json();
+	for (const { cut } of [scenes[1], ...scenes[1].views]) {
+		await page.route(`${house.url}/p/${cut}/*`, route => route.abort());
+	}
+	const loft = house.linkTo('Loft', { yaw: scenes[2].views[0].yaw });
+	await openSharp(page, loft);
+	await page.locator('.stage').dispatchEvent('wheel', { deltaY: 5 });
+	await expect.poll(inAddress(page, 'fov')).toBeGreaterThan(85);
+	expect(await colourNameAt(page, { y: 1 / 844, size: 2 })).toBe('blue');
+
+	await openSharp(page, loft);
+	// The next room is asked for once the whole of this one has come.
+	await page.waitForEvent('requestfailed', each => each.url().includes('/p/'));
+	await button(page, 'Go to Living').dispatchEvent('click');
+	await page.setViewportSize({ width: 844, height: 390 });
+	await expect(page.locator('canvas')).toHaveJSProperty('width', 844);
+	await expectColour(page, 'blue');
 });
 
 test('failed pictures are retried, and a lost context is rebuilt', async ({

@@ -14,6 +14,8 @@ export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
 /** Half the opening view on a plane at distance 1: 100° across, 85° down. */
 export const OPENING = { x: tangentOf(100), y: tangentOf(85) };
+// Degrees. Any more, and the screen could reach past an arrival view's margin.
+const OPENING_SLACK = 0.1;
 const WIDEST = tangentOf(110);
 const ALWAYS_REACHABLE = tangentOf(30);
 const MOST_POINTS_PER_PHOTO_PIXEL = 1.5;
@@ -54,7 +56,7 @@ export function createCamera(scene, view, screen) {
 		y,
 		/** Device pixels a radian at the screen's centre. */
 		density: (screen.height * screen.ratio) / 2 / y,
-		isOpening: Math.abs(view.fov - openingFov(screen)) < 0.5,
+		isOpening: Math.abs(view.fov - openingFov(screen)) < OPENING_SLACK,
 		pointAt: (across, up) =>
 			toAngles(unrotate(tilt, rotate(eye, [across * x, up * y, 1]))),
 		/** A point behind the camera lies at infinity. */

@@ -91,7 +91,9 @@ export function createStage(element, source) {
 		const { scene, view, isWalking } = leaving;
 		const fov = view.fov * (1 - (isWalking ? STEP_ZOOM * progress : 0));
 		const camera = cameraOf(scene, { ...view, fov });
-		return { camera, patches: leaving.patches, opacity: 1 };
+		// A phone that has been turned since sees what was hidden or out of sight.
+		const patches = screen === leaving.screen ? leaving.seen : leaving.patches;
+		return { camera, patches, opacity: 1 };
 	}
 
 	function draw(textures, now) {
@@ -118,7 +120,7 @@ export function createStage(element, source) {
 		if (canShow) {
 			const seen = uncovered(patches, textures.of);
 			layers.push({ camera, patches: seen, opacity: leaving ? progress : 1 });
-			if (!leaving) shown = { ...camera, patches: seen };
+			if (!leaving) shown = { ...camera, screen, patches, seen };
 		}
 		const isMoreComing = !missing.every(textures.hasFailed);
 		if (layers.length) surface.show(layers, screen, isMoreComing);
