@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/atoms';
 import { Page } from '@/components/template';
@@ -11,6 +10,7 @@ import { tourScreen } from '@/editing/tourScreen';
 import { useLeaveWith } from '@/editing/useLeaveWith';
 import { useLinks } from '@/editing/useLinks';
 import { Doorway } from './Doorway';
+import { useShownSuggestion } from './useShownSuggestion';
 
 /** One suggestion after another in 360°, from `suggestionId` on, until none is left. */
 export const SuggestionReview = tourScreen(function SuggestionReview({
@@ -20,16 +20,11 @@ export const SuggestionReview = tourScreen(function SuggestionReview({
 	const { t } = useTranslation('links');
 	const links = useLinks(tour);
 	const { suggestions } = links;
-	// An answered suggestion leaves the list, and the next takes its place.
-	const [place, setPlace] = useState(() =>
-		Math.max(
-			0,
-			suggestions.findIndex(({ id }) => id === route.params.suggestionId),
-		),
-	);
 	const count = suggestions.length;
-	const index = place < count ? place : 0;
-	const suggestion = suggestions[index];
+	const { suggestion, index, next } = useShownSuggestion(
+		suggestions,
+		route.params.suggestionId,
+	);
 	useLeaveWith(suggestion);
 	if (!suggestion) return null;
 
@@ -42,7 +37,7 @@ export const SuggestionReview = tourScreen(function SuggestionReview({
 					<IconButton
 						icon={ChevronRight}
 						label={t('review.next')}
-						onPress={() => setPlace(index + 1)}
+						onPress={next}
 					/>
 				)
 			}
