@@ -60,6 +60,8 @@ export const SuggestLinks = tourScreen(function SuggestLinks({
 			headerActions={<UndoRedo tour={tour} />}
 			actions={
 				<Button
+					// A press that began on Cancel must not end on Accept.
+					key={links.isCurrent ? 'found' : 'searching'}
 					grow
 					tone="action"
 					{...mainAction(t, tour, links, navigation)}
