@@ -22,6 +22,9 @@ export const SuggestionRow = observer(function SuggestionRow({
 	);
 	if (scenes.includes(undefined)) return null;
 	const pair = t('pair', { a: scenes[0].name, b: scenes[1].name });
+	const isStairs = scenes[0].floorId !== scenes[1].floorId;
+	const floorOf = ({ floorId }) =>
+		tour.contents.floors.find(({ id }) => id === floorId);
 	return (
 		<View style={styles.suggestion}>
 			<Touchable
@@ -35,6 +38,11 @@ export const SuggestionRow = observer(function SuggestionRow({
 						<Text variant="small" numberOfLines={1} style={styles.name}>
 							{scene.name}
 						</Text>
+						{isStairs && (
+							<Text variant="small" color="secondary" numberOfLines={1}>
+								{floorOf(scene).name}
+							</Text>
+						)}
 					</View>
 				))}
 			</Touchable>

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '@/theme';
-import { cone, dots, lines } from './drawing';
+import { cone, dots, line, lines } from './drawing';
 
 // Only this redraws while the user looks around.
 const Cone = observer(function Cone({ pin, gaze, length }) {
@@ -20,22 +20,27 @@ const Stroke = ({ d, color = colors.ink, ...props }) =>
 	Boolean(d) && <Path d={d} stroke={color} fill="none" {...props} />;
 
 /** The links, the view cone and the pins, all in screen coordinates. */
-export function MapDrawing({ box, pins, radius, sceneId, gaze, ...links }) {
+export function MapDrawing({
+	box,
+	pins,
+	radius,
+	sceneId,
+	gaze,
+	hotspots,
+	proposals,
+	stairs,
+}) {
 	const pinById = new Map(pins.map(pin => [pin.id, pin]));
 	const current = pinById.get(sceneId);
 	const others = pins.filter(pin => pin !== current);
-	const made = lines(links.hotspots, pinById);
-	const proposed = proposals =>
-		lines(
-			proposals.map(({ a, b }) => ({
-				sceneId: a.sceneId,
-				targetSceneId: b.sceneId,
-			})),
-			pinById,
-		).oneWay;
-	const selected = links.proposals.filter(
-		({ id }) => id === links.selectedProposalId,
-	);
+	const made = lines(hotspots, pinById);
+	const proposed = lines(
+		proposals.map(({ a, b }) => ({
+			sceneId: a.sceneId,
+			targetSceneId: b.sceneId,
+		})),
+		pinById,
+	).oneWay;
 	const strokeWidth = radius > 8 ? 2 : 1;
 	const drawDots = (some, fill) => (
 		<Stroke d={dots(some, radius)} fill={fill} strokeWidth={strokeWidth} />
@@ -47,9 +52,8 @@ export function MapDrawing({ box, pins, radius, sceneId, gaze, ...links }) {
 			)}
 			<Stroke d={made.twoWay} strokeWidth={strokeWidth} />
 			<Stroke d={made.oneWay} strokeWidth={strokeWidth} strokeDasharray="3 4" />
-			<Stroke d={proposed(selected)} strokeWidth={4 * strokeWidth} />
 			<Stroke
-				d={proposed(links.proposals)}
+				d={proposed + stairs.map(mark => line(mark.from, mark)).join('')}
 				color={colors.attention}
 				strokeWidth={2 * strokeWidth}
 				strokeDasharray="8 4"

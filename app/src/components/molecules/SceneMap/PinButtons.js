@@ -25,10 +25,28 @@ export function ProposalButtons({ pins, proposals, onPress }) {
 	});
 }
 
-/** The numbers and names on the pins, as buttons. */
-export function PinButtons({ pins, radius, box, sceneId, onPress }) {
+/** The far end of each proposed link to another floor, as a button. */
+export function StairButtons({ stairs, onPress }) {
 	const { t } = useTranslation('builder');
-	const captions = captionBoxes(pins, radius, box);
+	const half = sizes.target / 2;
+	return stairs.map(({ id, from, name, icon, x, y }) => (
+		<Touchable
+			key={id}
+			aria-label={t('map.stairs', { from: from.name, to: name })}
+			onPress={() => onPress(id)}
+			style={[styles.pin, { left: x - half, top: y - half }]}
+		>
+			<View style={styles.stairs}>
+				<Icon as={icon} size={16} />
+			</View>
+		</Touchable>
+	));
+}
+
+/** The numbers and names on the pins, as buttons. */
+export function PinButtons({ pins, stairs, radius, box, sceneId, onPress }) {
+	const { t } = useTranslation('builder');
+	const captions = captionBoxes(pins, stairs, radius, box);
 	const half = sizes.target / 2;
 	return pins.flatMap(({ id, x, y, name, number, icons }) => [
 		captions.has(id) && (

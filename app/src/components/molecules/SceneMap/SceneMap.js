@@ -14,7 +14,8 @@ import { floorPins } from './floorPins';
 import { MapDrawing } from './MapDrawing';
 import { mapGestures } from './mapGestures';
 import { MapView } from './MapView';
-import { PinButtons, ProposalButtons } from './PinButtons';
+import { PinButtons, ProposalButtons, StairButtons } from './PinButtons';
+import { stairMarks } from './stairMarks';
 import { styles } from './styles';
 
 const LARGEST_PIN = 15;
@@ -39,8 +40,8 @@ function onScreen(pins, { rect, dragged }) {
 /**
  * One floor's pins and links, over its plan if it has one. `sceneId` is
  * highlighted, with a cone towards the observable `gaze.yaw`. `proposals` are
- * links not yet made, each `{id, a: {sceneId}, b: {sceneId}}`. Pins can be dragged if there is an `onPinMove`, and a
- * `still` map is only a picture.
+ * links not yet made, each `{id, a: {sceneId}, b: {sceneId}}`. Pins can be
+ * dragged if there is an `onPinMove`, and a `still` map is only a picture.
  */
 export const SceneMap = observer(function SceneMap({
 	contents,
@@ -49,7 +50,6 @@ export const SceneMap = observer(function SceneMap({
 	gaze,
 	bearings,
 	proposals = [],
-	selectedProposalId,
 	still = false,
 	onScenePress,
 	onProposalPress,
@@ -78,11 +78,13 @@ export const SceneMap = observer(function SceneMap({
 
 	const { box, rect } = view;
 	const pins = onScreen(laidOut, view);
+	const stairs = stairMarks(contents, proposals, pins, box);
 	const gap = pinGap(view.frame, pins.length) * view.scale;
 	const radius = radiusFor(gap);
 	const plan = floor.planHash && images.pictureOf(floor.planHash);
 	const isInBox = ({ x, y }) =>
 		x >= 0 && y >= 0 && x <= box.width && y <= box.height;
+	const pressProposal = id => view.hasMoved || onProposalPress(id);
 
 	const canvas = (
 		<View
@@ -110,20 +112,20 @@ export const SceneMap = observer(function SceneMap({
 						sceneId,
 						gaze,
 						proposals,
-						selectedProposalId,
+						stairs,
 					}}
 					hotspots={contents.hotspots}
 				/>
 			)}
 			{onProposalPress && radius >= SMALLEST_BUTTON && (
-				<ProposalButtons
-					{...{ pins, proposals }}
-					onPress={id => view.hasMoved || onProposalPress(id)}
-				/>
+				<>
+					<ProposalButtons {...{ pins, proposals }} onPress={pressProposal} />
+					<StairButtons stairs={stairs} onPress={pressProposal} />
+				</>
 			)}
 			{!still && radius >= SMALLEST_BUTTON && (
 				<PinButtons
-					{...{ box, radius, sceneId }}
+					{...{ box, radius, sceneId, stairs }}
 					pins={pins.filter(isInBox)}
 					onPress={id => view.hasMoved || onScenePress?.(id)}
 				/>

@@ -10,6 +10,8 @@ export const dots = (pins, radius) =>
 		})
 		.join('');
 
+export const line = (a, b) => `M${a.x} ${a.y}L${b.x} ${b.y}`;
+
 /** One line for each pair of pins that `links` join, split by direction. */
 export function lines(links, pinById) {
 	const pairs = new Set(
@@ -21,7 +23,7 @@ export function lines(links, pinById) {
 		const [a, b] = [pinById.get(from), pinById.get(to)];
 		const isTwoWay = pairs.has(`${to} ${from}`);
 		if (!a || !b || (isTwoWay && from > to)) continue;
-		paths[isTwoWay ? 'twoWay' : 'oneWay'] += `M${a.x} ${a.y}L${b.x} ${b.y}`;
+		paths[isTwoWay ? 'twoWay' : 'oneWay'] += line(a, b);
 	}
 	return paths;
 }
@@ -43,8 +45,8 @@ const overlap = (a, b) =>
 	b.top < a.top + a.height;
 
 /** A box beside each pin for its name, by id, where one hides nothing. */
-export function captionBoxes(pins, radius, box) {
-	const taken = pins.map(({ x, y }) => ({
+export function captionBoxes(pins, marks, radius, box) {
+	const taken = [...pins, ...marks].map(({ x, y }) => ({
 		left: x - radius,
 		top: y - radius,
 		width: 2 * radius,

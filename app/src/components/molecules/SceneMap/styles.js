@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, sizes, type } from '@/theme';
+import { borders, colors, sizes, type } from '@/theme';
 
 export const styles = StyleSheet.create({
 	map: { flex: 1, overflow: 'hidden', backgroundColor: colors.panel },
@@ -11,6 +11,12 @@ export const styles = StyleSheet.create({
 		height: sizes.target,
 		alignItems: 'center',
 		justifyContent: 'center',
+	},
+	stairs: {
+		padding: 3,
+		borderWidth: borders.line,
+		borderColor: colors.attention,
+		backgroundColor: colors.ground,
 	},
 	number: { fontFamily: type.tag.fontFamily, lineHeight: 16 },
 	caption: {
