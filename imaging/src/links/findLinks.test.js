@@ -125,6 +125,14 @@ test('a dark photo from a tilted camera is placed in its own frame', async () =>
 	assert.ok(angleBetween(pointB, levelToImage(inGoodLight.pointB, tilt)) < 3);
 });
 
+test('a second photo from the same spot is not taken for another room', async () => {
+	const picture = join(folder, 'retake.jpg');
+	await sharp(dining.picture).linear(0.6, 0).toFile(picture);
+	const retake = sceneOf({ ...dining, id: 'retake', picture });
+	const { sightings } = await find([dining, retake]);
+	assert.deepEqual(bearingsOf(sightings), []);
+});
+
 test('a camera up the stairs is found, though it is on another floor', async () => {
 	const positions = { below: [-0.5, -0.4, -0.6], above: [0.5, 0.4, 1] };
 	const scenes = [];

@@ -1,6 +1,7 @@
 // Where a room is likely to be left, from its photo alone. A doorway shows as
 // floor that runs on, between upright edges, towards something small and far.
 import { RADIANS } from '@tours/core/sphere';
+import { quantile } from '../stitch/LeastSquares.js';
 import {
 	BLACK,
 	colourOf,
@@ -20,7 +21,6 @@ const BAND_EDGES = [52, 36, 22, 10, -2, -12, -21, -31, -43, -56].map(pitch =>
 // How many sectors to either side each ring of cues reaches.
 const RINGS = [1, 4, 9, 17];
 
-const median = values => [...values].sort((a, b) => a - b)[values.length >> 1];
 const unlikeness = (a, b) =>
 	Math.sqrt(Math.hypot((a[0] - b[0]) / 2, a[1] - b[1], 2 * (a[2] - b[2])));
 
@@ -60,7 +60,12 @@ function measureCells(view) {
 	);
 	const floor = colours.at(-1);
 	return bands.map((band, b) => {
-		const usual = [0, 1, 2].map(k => median(colours[b].map(each => each[k])));
+		const usual = [0, 1, 2].map(k =>
+			quantile(
+				colours[b].map(each => each[k]),
+				0.5,
+			),
+		);
 		return colours[b].map((colour, sector) => [
 			Math.tanh(colour[0] - usual[0]),
 			unlikeness(colour, usual),

@@ -5,6 +5,7 @@
 // A place is `{x, z, turn, group}`: a line at yaw y in the scene's room frame
 // runs at y + turn on its group's plan. Lengths are camera heights.
 import { wrap } from './angles.js';
+import { softPlus } from './weighing.js';
 
 const LEAST_EVIDENCE = -2.5;
 const HEADING_SLACK = 0.15;
@@ -40,8 +41,6 @@ function moverFor(a, b, pose) {
 		group: a.group,
 	});
 }
-
-const softPlus = x => (x > 30 ? x : Math.log1p(Math.exp(x)));
 
 function judgeJoin(places, crossing, pair, pose) {
 	const moving = places[pair.b].group;

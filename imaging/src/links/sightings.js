@@ -13,7 +13,7 @@ const RIVAL_GAP = 0.45;
 const NEAR = { distance: 1.8, odds: -5 };
 // Two floors can share a view only up or down the stairs.
 const STAIR_CLIMB = 0.2;
-const LEVEL_ACROSS_FLOORS = -15;
+const LEVEL_ACROSS_FLOORS = -99;
 const FAR_IN_ORDER = 12;
 
 /** What speaks for a pose besides its matches. Rooms are mostly shot in walking order. */
