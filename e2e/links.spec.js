@@ -48,7 +48,9 @@ test('a tour links itself, as far as the user agrees', async ({
 	await page.getByText(/1 room is left/).waitFor({ timeout: 180_000 });
 	expect(await backedUp()).toEqual([]);
 
-	await button(page, 'Dismiss Living room – Hall').click();
+	const dismiss = button(page, 'Dismiss Living room – Hall');
+	await dismiss.click();
+	await expect(dismiss).toBeHidden();
 	await button(page, 'Suggested link: Living room and Dining room').click();
 	const view = page.frameLocator('iframe[name=panorama]');
 	await expect(button(view, 'Suggested: Go to Dining room')).toBeInViewport();
