@@ -11,3 +11,9 @@ export const poseGap = (a, b) =>
 
 /** How far an angle is from the nearest quarter-turn. */
 export const offWalls = angle => wrap(4 * angle) / 4;
+
+/** Where each camera sees the other, in its own room's frame. */
+export const yawsOf = ({ direction, heading }) => [
+	direction,
+	direction + heading + Math.PI,
+];

@@ -1,17 +1,11 @@
 // Relates a pose to the ways out of its two rooms. A room is `{frame, openings}`.
 import { toAngles, unrotate } from '@tours/core/sphere';
-import { wrap } from './angles.js';
+import { wrap, yawsOf } from './angles.js';
 
 // How far from the line between two cameras their door usually is, in radians.
 const DOOR_SPREAD = 0.15;
 const MOST_LEAN = 0.3;
 const UNSEEN_DOOR = 0.05;
-
-/** Where each camera sees the other, in its own room's frame. */
-export const yawsOf = ({ direction, heading }) => [
-	direction,
-	direction + heading + Math.PI,
-];
 
 /** The `mean` of a room's openings around `yaw`, and their `middle`. */
 function openingsAround({ openings }, yaw) {

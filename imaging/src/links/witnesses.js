@@ -1,5 +1,5 @@
 // How likely each match is to be true: before any pose, and as a pose's witness.
-import { wrap } from './angles.js';
+import { wrap, yawsOf } from './angles.js';
 import { logistic, weigh } from './weighing.js';
 import { WITNESS } from './weights.js';
 
@@ -46,12 +46,11 @@ function crowdBefore(inliers, index) {
 }
 
 /** A pose's inliers, each with its `chance` and its angle `off` the link at A and at B. */
-export function witnessesOf({ inliers, direction, heading }) {
+export function witnessesOf(pose) {
+	const { inliers } = pose;
+	const [towardsB, towardsA] = yawsOf(pose);
 	return inliers.map(({ match, misfit, parallax }, i) => {
-		const off = [
-			match.yawA - direction,
-			match.yawB - direction - heading - Math.PI,
-		].map(wrap);
+		const off = [match.yawA - towardsB, match.yawB - towardsA].map(wrap);
 		const cues = {
 			...matchCues(match),
 			base: 1,
