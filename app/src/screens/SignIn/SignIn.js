@@ -14,9 +14,11 @@ export const SignIn = observer(function SignIn({ route }) {
 	const { t } = useTranslation('welcome');
 	const account = useAccount();
 	const { next, afterError = false } = route.params ?? {};
-	const { mutate: openSheet, isPending } = useMutation({
+	const { mutate: openSheet, status } = useMutation({
 		mutationFn: () => account.signIn(next),
 	});
+	// The first frame is drawn before the sheet that opens by itself is pending.
+	const isWaiting = status === 'pending' || (status === 'idle' && !afterError);
 
 	useEffect(() => {
 		if (!afterError) openSheet();
@@ -30,7 +32,7 @@ export const SignIn = observer(function SignIn({ route }) {
 					grow
 					tone="action"
 					title={t('signIn')}
-					disabled={isPending}
+					disabled={isWaiting}
 					onPress={() => openSheet()}
 				/>
 			}
@@ -38,7 +40,7 @@ export const SignIn = observer(function SignIn({ route }) {
 			{account.error && (
 				<Notice tone="danger" text={messageOf(account.error)} />
 			)}
-			{isPending ? (
+			{isWaiting ? (
 				<Spinner label={t('waiting')} />
 			) : (
 				<EmptyState

@@ -17,6 +17,7 @@ test('closing the sheet is no error, and an unreachable server is one', async ()
 	await renderGuest();
 	signInSheet.fields = null;
 	await press('Sign in');
+	expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
 	await screen.findByText('Sign in to build tours');
 	expect(screen.queryByRole('alert')).toBeNull();
 
