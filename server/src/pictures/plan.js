@@ -49,7 +49,8 @@ export function planPublication(description) {
 			roll: scene.roll,
 			yaw,
 		});
-		if (scene.id === description.startSceneId) {
+		const isStart = scene.id === description.startSceneId;
+		if (isStart) {
 			card = cut(image, { kind: 'card', ...facing(scene.initialYaw) });
 		}
 		return {
@@ -58,7 +59,12 @@ export function planPublication(description) {
 			views: [...arrivals.get(scene.id)].slice(0, MOST_VIEWS).map(yaw => ({
 				yaw,
 				layout: VIEW_LAYOUT,
-				cut: cut(image, { kind: 'view', layout: VIEW_LAYOUT, ...facing(yaw) }),
+				cut: cut(image, {
+					kind: 'view',
+					layout: VIEW_LAYOUT,
+					...facing(yaw),
+					opensTour: isStart && yaw === scene.initialYaw,
+				}),
 			})),
 		};
 	});
