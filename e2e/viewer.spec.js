@@ -296,10 +296,31 @@ test('a door works while the opening view and the tour are still on their way', 
 	await expect(button(page, 'Rooms')).toBeDisabled();
 	await button(page, 'Go to Living').tap();
 	await expectColour(page, 'yellow');
+	await expect(button(page, 'Go to Entry')).toBeVisible();
+	await expect(page.getByRole('status')).toContainText('rest of the tour');
 
 	for (const route of held) await route.continue();
 	await expect(button(page, 'Rooms')).toBeEnabled();
 	await expect(button(page, 'Go to Loft')).toBeVisible();
+	await expect(page.getByRole('status')).toBeEmpty();
+});
+
+test('with every picture stalled, Back returns to the first room and its doors', async ({
+	page,
+}) => {
+	await page.route('**/p/**', () => {});
+	await page.goto(house.linkTo('Living', { yaw: 90 }), {
+		waitUntil: 'domcontentloaded',
+	});
+	await button(page, 'Go to Loft').tap();
+	await expect(page.getByRole('status')).toHaveText('Loading…');
+	await page.evaluate(() => history.back());
+	await expect(button(page, 'Go to Loft')).toBeVisible();
+	await expect(page.getByRole('status')).toBeEmpty();
+	await page.setViewportSize({ width: 844, height: 390 });
+	await expect
+		.poll(() => colourNameAt(page, { x: 0.02, y: 0.4, size: 4 }))
+		.toBe('red');
 });
 
 test('a room fills the screen after a slight zoom, and turned while the next is awaited', async ({

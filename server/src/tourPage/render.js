@@ -58,15 +58,22 @@ const partOf = (tour, scenes) => ({
 	scenes,
 });
 
-const unmarked = scene => ({ ...scene, hotspots: [], labels: [] });
+/** A room without its labels, and with no doors but those to `cameFrom`. */
+const unmarked = (scene, cameFrom) => ({
+	...scene,
+	isPartial: true,
+	hotspots: scene.hotspots.filter(each => each.targetSceneId === cameFrom?.id),
+	labels: [],
+});
 
 /** A room and those next door, so that its doors work before tour.json has come. */
 function nearby(tour, scene) {
 	const targets = new Set(scene.hotspots.map(each => each.targetSceneId));
 	const neighbours = tour.scenes
 		.filter(each => each !== scene && targets.has(each.id))
-		.slice(0, MOST_NEARBY);
-	return partOf(tour, [scene, ...neighbours.map(unmarked)]);
+		.slice(0, MOST_NEARBY)
+		.map(each => unmarked(each, scene));
+	return partOf(tour, [scene, ...neighbours]);
 }
 
 /**

@@ -4,7 +4,7 @@ import { words } from './words.js';
 const SHOWN_MS = 5000;
 const PATIENCE_MS = 400;
 
-/** Says why there is no picture, and returns a function for other news. */
+/** Says why a picture or a door is missing, and returns a function for other news. */
 export function addNotice(stage) {
 	const notice = html('p', { class: 'notice', role: 'status' });
 	let timer;
@@ -14,14 +14,16 @@ export function addNotice(stage) {
 	};
 
 	let hasNews = false;
-	function showStatus(status) {
-		const text = words.status[status] ?? '';
+	function showStatus() {
+		const { status } = stage.element.dataset;
+		const isPartial = stage.scene?.isPartial;
+		const text = words.status[status] ?? (isPartial ? words.partial : '');
 		if (hasNews && !text) return;
 		hasNews = false;
-		showLater(text, status === 'waiting' ? PATIENCE_MS : 0);
+		showLater(text, status === 'waiting' || isPartial ? PATIENCE_MS : 0);
 	}
-	stage.on('status', showStatus);
-	showStatus(stage.element.dataset.status);
+	for (const event of ['status', 'scene', 'tour']) stage.on(event, showStatus);
+	showStatus();
 	stage.element.after(notice);
 
 	return text => {

@@ -20,6 +20,7 @@ export const words = {
 	share: 'Share this view',
 	copied: 'Link copied.',
 	notCopied: 'Copy the address from the address bar to share this view.',
+	partial: 'Loading the rest of the tour…',
 	status: {
 		waiting: 'Loading…',
 		failed: 'This room has not loaded yet. Trying again…',

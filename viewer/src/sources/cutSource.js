@@ -64,11 +64,10 @@ export function createCutSource(base, seed) {
 			isSpare ||= !ofLevel.some(hasFailed);
 		}
 		const { key, load } = file(scene.cut, WHOLE.name);
-		const wholes = [wholePatch(key, load)];
-		if (scene.cut === seed.cut) wholes.push(seedPatch);
 		return [
 			...(suitsViews ? [...panels, ...tiles] : [...tiles, ...panels]),
-			...wholes.map(whole => ({ ...whole, isSpare: isCovered })),
+			{ ...wholePatch(key, load), isSpare: isCovered },
+			...(scene.cut === seed.cut ? [seedPatch] : []),
 			...tripodCover(tour),
 		];
 	};
