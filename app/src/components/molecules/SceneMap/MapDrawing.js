@@ -27,20 +27,17 @@ export function MapDrawing({
 	sceneId,
 	gaze,
 	hotspots,
-	proposals,
+	proposed,
 	stairs,
 }) {
 	const pinById = new Map(pins.map(pin => [pin.id, pin]));
 	const current = pinById.get(sceneId);
 	const others = pins.filter(pin => pin !== current);
 	const made = lines(hotspots, pinById);
-	const proposed = lines(
-		proposals.map(({ a, b }) => ({
-			sceneId: a.sceneId,
-			targetSceneId: b.sceneId,
-		})),
-		pinById,
-	).oneWay;
+	const dashes = [
+		...proposed.map(({ from, to }) => line(from, to)),
+		...stairs.map(mark => line(mark.from, mark)),
+	];
 	const strokeWidth = radius > 8 ? 2 : 1;
 	const drawDots = (some, fill) => (
 		<Stroke d={dots(some, radius)} fill={fill} strokeWidth={strokeWidth} />
@@ -53,7 +50,7 @@ export function MapDrawing({
 			<Stroke d={made.twoWay} strokeWidth={strokeWidth} />
 			<Stroke d={made.oneWay} strokeWidth={strokeWidth} strokeDasharray="3 4" />
 			<Stroke
-				d={proposed + stairs.map(mark => line(mark.from, mark)).join('')}
+				d={dashes.join('')}
 				color={colors.attention}
 				strokeWidth={2 * strokeWidth}
 				strokeDasharray="8 4"

@@ -6,12 +6,9 @@ import { captionBoxes } from './drawing';
 import { styles } from './styles';
 
 /** The middle of each proposed link, as a button. */
-export function ProposalButtons({ pins, proposals, onPress }) {
+export function ProposalButtons({ proposed, onPress }) {
 	const { t } = useTranslation('builder');
-	const pinById = new Map(pins.map(pin => [pin.id, pin]));
-	return proposals.map(({ id, a, b }) => {
-		const [from, to] = [pinById.get(a.sceneId), pinById.get(b.sceneId)];
-		if (!from || !to) return null;
+	return proposed.map(({ id, from, to }) => {
 		const left = (from.x + to.x - sizes.target) / 2;
 		const top = (from.y + to.y - sizes.target) / 2;
 		return (
@@ -44,9 +41,17 @@ export function StairButtons({ stairs, onPress }) {
 }
 
 /** The numbers and names on the pins, as buttons. */
-export function PinButtons({ pins, stairs, radius, box, sceneId, onPress }) {
+export function PinButtons({
+	pins,
+	proposed,
+	stairs,
+	radius,
+	box,
+	sceneId,
+	onPress,
+}) {
 	const { t } = useTranslation('builder');
-	const captions = captionBoxes(pins, stairs, radius, box);
+	const captions = captionBoxes({ pins, proposed, stairs, radius, box });
 	const half = sizes.target / 2;
 	return pins.flatMap(({ id, x, y, name, number, icons }) => [
 		captions.has(id) && (

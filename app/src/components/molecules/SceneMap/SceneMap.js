@@ -10,6 +10,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/atoms';
 import { useStore } from '@/store';
 import { SceneImageStore } from '@/store/SceneImageStore';
+import { proposedLines } from './drawing';
 import { floorPins } from './floorPins';
 import { MapDrawing } from './MapDrawing';
 import { mapGestures } from './mapGestures';
@@ -78,6 +79,7 @@ export const SceneMap = observer(function SceneMap({
 
 	const { box, rect } = view;
 	const pins = onScreen(laidOut, view);
+	const proposed = proposedLines(proposals, pins);
 	const stairs = stairMarks(contents, proposals, pins, box);
 	const gap = pinGap(view.frame, pins.length) * view.scale;
 	const radius = radiusFor(gap);
@@ -111,7 +113,7 @@ export const SceneMap = observer(function SceneMap({
 						radius,
 						sceneId,
 						gaze,
-						proposals,
+						proposed,
 						stairs,
 					}}
 					hotspots={contents.hotspots}
@@ -119,13 +121,13 @@ export const SceneMap = observer(function SceneMap({
 			)}
 			{onProposalPress && radius >= SMALLEST_BUTTON && (
 				<>
-					<ProposalButtons {...{ pins, proposals }} onPress={pressProposal} />
+					<ProposalButtons proposed={proposed} onPress={pressProposal} />
 					<StairButtons stairs={stairs} onPress={pressProposal} />
 				</>
 			)}
 			{!still && radius >= SMALLEST_BUTTON && (
 				<PinButtons
-					{...{ box, radius, sceneId, stairs }}
+					{...{ box, radius, sceneId, proposed, stairs }}
 					pins={pins.filter(isInBox)}
 					onPress={id => view.hasMoved || onScenePress?.(id)}
 				/>

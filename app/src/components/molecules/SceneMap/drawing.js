@@ -28,6 +28,15 @@ export function lines(links, pinById) {
 	return paths;
 }
 
+/** `{id, from, to}` for each proposal that has both its pins on this floor. */
+export function proposedLines(proposals, pins) {
+	const pinById = new Map(pins.map(pin => [pin.id, pin]));
+	return proposals.flatMap(({ id, a, b }) => {
+		const [from, to] = [pinById.get(a.sceneId), pinById.get(b.sceneId)];
+		return from && to ? { id, from, to } : [];
+	});
+}
+
 export function cone({ x, y }, bearing, length) {
 	const [left, right] = [-32, 32].map(side => {
 		const angle = (bearing + side) * RADIANS;
@@ -44,9 +53,27 @@ const overlap = (a, b) =>
 	a.top < b.top + b.height &&
 	b.top < a.top + a.height;
 
-/** A box beside each pin for its name, by id, where one hides nothing. */
-export function captionBoxes(pins, marks, radius, box) {
-	const taken = [...pins, ...marks].map(({ x, y }) => ({
+// Half the width of a proposed line.
+const LINE_EDGE = 2;
+
+/** A line misses a box if they lie apart across, down, or square to the line. */
+function crosses({ from, to }, { left, top, width, height }) {
+	const [halfX, halfY] = [width / 2 + LINE_EDGE, height / 2 + LINE_EDGE];
+	const [runX, runY] = [(to.x - from.x) / 2, (to.y - from.y) / 2];
+	const offX = from.x + runX - (left + width / 2);
+	const offY = from.y + runY - (top + height / 2);
+	return (
+		Math.abs(offX) < halfX + Math.abs(runX) &&
+		Math.abs(offY) < halfY + Math.abs(runY) &&
+		Math.abs(offX * runY - offY * runX) <
+			halfX * Math.abs(runY) + halfY * Math.abs(runX)
+	);
+}
+
+/** A box beside each pin for its name, by id, where one hides no pin, name or proposal. */
+export function captionBoxes({ pins, proposed, stairs, radius, box }) {
+	const keptClear = [...proposed, ...stairs.map(to => ({ from: to.from, to }))];
+	const taken = [...pins, ...stairs].map(({ x, y }) => ({
 		left: x - radius,
 		top: y - radius,
 		width: 2 * radius,
@@ -57,7 +84,8 @@ export function captionBoxes(pins, marks, radius, box) {
 		place.top >= 0 &&
 		place.left + place.width <= box.width &&
 		place.top + place.height <= box.height &&
-		!taken.some(other => overlap(place, other));
+		!taken.some(other => overlap(place, other)) &&
+		!keptClear.some(proposal => crosses(proposal, place));
 
 	const boxes = new Map();
 	for (const { id, x, y, name, icons, crowded } of pins) {
@@ -71,10 +99,16 @@ export function captionBoxes(pins, marks, radius, box) {
 			[1, 0, x + reach, y - height / 2],
 			[-1, 0, x - reach - width, y - height / 2],
 		];
+		const corners = [
+			[1, 1, x + reach, y + reach],
+			[-1, 1, x - reach - width, y + reach],
+			[1, -1, x + reach, y - reach - height],
+			[-1, -1, x - reach - width, y - reach - height],
+		];
 		// The side that faces away from the pin's links comes first.
 		const crowding = ([dx, dy]) => dx * crowded.x + dy * crowded.y;
-		const place = sides
-			.sort((a, b) => crowding(a) - crowding(b))
+		const place = [sides, corners]
+			.flatMap(some => some.sort((a, b) => crowding(a) - crowding(b)))
 			.map(([, , left, top]) => ({ left, top, width, height }))
 			.find(isFree);
 		if (!place) continue;
