@@ -43,9 +43,11 @@ test('a tour links itself, as far as the user agrees', async ({
 	await openApp();
 	await openTour(page, seeded);
 	await button(page, /^Suggest links/).click();
-	// Photos arrive one by one, and each brings a new result. These two mark the last.
-	await button(page, /Cellar.*by hand/).waitFor({ timeout: 180_000 });
-	await page.getByText(/1 room is left/).waitFor({ timeout: 180_000 });
+	const summary = await heading(page, /doorways? found/).textContent({
+		timeout: 180_000,
+	});
+	await expect(page.getByText(/1 room is left/)).toBeVisible();
+	await expect(button(page, /Cellar.*by hand/)).toBeVisible();
 	expect(await backedUp()).toEqual([]);
 
 	const dismiss = button(page, 'Dismiss Living room – Hall');
@@ -67,9 +69,13 @@ test('a tour links itself, as far as the user agrees', async ({
 
 	await button(page, /^Accept (all|the link)/).click();
 	await expect(heading(page, 'Nothing more to suggest')).toBeVisible();
-	await expect
-		.poll(backedUp)
-		.toContainEqual({ from: 'Kitchen', to: 'Dining room', isOnDoor: true });
+	// Both ways of all but the dismissed one, so that none is still to come.
+	await expect.poll(backedUp).toHaveLength(2 * (parseInt(summary) - 1));
+	expect(await backedUp()).toContainEqual({
+		from: 'Kitchen',
+		to: 'Dining room',
+		isOnDoor: true,
+	});
 	expect(await backedUp()).not.toContainEqual({
 		from: 'Hall',
 		to: 'Living room',

@@ -13,6 +13,7 @@ import {
 import { SavedLinkWork } from '@/database/SavedLinkWork';
 import { runImagingJob } from '@/services/imagingJobs';
 import { SceneImageStore } from './SceneImageStore';
+import { SyncStore } from './SyncStore';
 import { TourStore } from './TourStore';
 
 const pairId = (a, b) => [a, b].sort().join(' ');
@@ -75,6 +76,22 @@ export class LinkStore {
 
 	get isCurrent() {
 		return this.result?.input === this.input;
+	}
+
+	/** Whether a photo is on its way from the backup, which would change the result. */
+	get awaitsPhotos() {
+		const { isOffline, pauses, pullError, restoreError } =
+			this.#workspace.store(SyncStore);
+		if (isOffline || pauses > 0 || pullError || restoreError) return false;
+		const images = this.#workspace.store(SceneImageStore);
+		return (this.#tour.contents?.scenes ?? []).some(scene => {
+			const key = imageKeyOf('scene', scene);
+			return key && key === scene.remoteKey && !images.has(key);
+		});
+	}
+
+	get isFinished() {
+		return this.isCurrent && !this.awaitsPhotos;
 	}
 
 	/** Those of the last result whose scenes still show the same photos. */

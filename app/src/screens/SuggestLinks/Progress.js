@@ -9,14 +9,18 @@ import { styles } from './styles';
 /** The search while it runs, or why it does not. */
 export const Progress = observer(function Progress({ links }) {
 	const { t } = useTranslation('links');
-	const { error, isStopped, progress } = links;
+	const { error, isStopped, awaitsPhotos, progress } = links;
 	return (
 		<ScrollView contentContainerStyle={styles.progress}>
 			{error && <Notice tone="danger" text={messageOf(error)} />}
 			{!error && isStopped && <Notice tone="attention" text={t('stopped')} />}
 			{!isStopped && (
 				<>
-					<ProgressBar label={t('working')} progress={progress ?? 0} />
+					{awaitsPhotos ? (
+						<ProgressBar key="downloading" label={t('downloading')} />
+					) : (
+						<ProgressBar label={t('working')} progress={progress ?? 0} />
+					)}
 					<Text color="secondary">{t('workingNote')}</Text>
 				</>
 			)}

@@ -11,15 +11,15 @@ import { Findings } from './Findings';
 import { Progress } from './Progress';
 
 function mainAction(t, tour, links, navigation) {
-	const { isCurrent, isStopped, error, suggestions } = links;
-	if (!isCurrent && !isStopped) {
+	const { isFinished, isStopped, error, suggestions } = links;
+	if (!isFinished && !isStopped) {
 		return {
 			title: t('common:cancel'),
 			tone: 'plain',
 			onPress: () => links.cancel(),
 		};
 	}
-	if (!isCurrent) {
+	if (!isFinished) {
 		return {
 			title: t(error ? 'common:retry' : 'resume'),
 			onPress: () => links.resume(),
@@ -61,14 +61,14 @@ export const SuggestLinks = tourScreen(function SuggestLinks({
 			actions={
 				<Button
 					// A press that began on Cancel must not end on Accept.
-					key={links.isCurrent ? 'found' : 'searching'}
+					key={links.isFinished ? 'found' : 'searching'}
 					grow
 					tone="action"
 					{...mainAction(t, tour, links, navigation)}
 				/>
 			}
 		>
-			{links.isCurrent ? (
+			{links.isFinished ? (
 				<Findings {...{ tour, links, navigation }} />
 			) : (
 				<Progress links={links} />

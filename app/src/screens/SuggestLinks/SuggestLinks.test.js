@@ -1,16 +1,19 @@
 import { readFileSync } from 'node:fs';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { imageKeyOf } from '@tours/core/records';
+import { DownloadTask } from 'expo-file-system';
 import { deleteImage } from '@/database/images';
 import { LinkStore } from '@/store/LinkStore';
 import { TourStore } from '@/store/TourStore';
 import { seedTour } from '../../../../server/testing/records';
+import { phoneNetwork } from '../../../testing/phoneNetwork';
 import {
 	launchApp,
 	openTour,
 	press,
 	renderApp,
 } from '../../../testing/renderApp';
+import { renderEditor } from '../../../testing/renderEditor';
 import { extraJobs, webPage } from '../../../testing/webPages';
 
 const photos = ['living-room', 'dining-room', 'kitchen'].map(name =>
@@ -22,6 +25,16 @@ const jobsRun = () =>
 	webPage('imaging')
 		.received.map(text => JSON.parse(text).name)
 		.filter(Boolean);
+
+afterEach(() => Object.keys(extraJobs).forEach(name => delete extraJobs[name]));
+
+function deferred() {
+	const later = {};
+	later.promise = new Promise((resolve, reject) =>
+		Object.assign(later, { resolve, reject }),
+	);
+	return later;
+}
 
 test('a search can fail or be cancelled, and its work and answers are kept', async () => {
 	extraJobs.linkPoses = () => new Promise(() => {});
@@ -75,4 +88,21 @@ test('a search can fail or be cancelled, and its work and answers are kept', asy
 	await deleteImage(database, imageKeyOf('scene', seeded.scenes[0]));
 	expect(await database.all('SELECT * FROM link_scenes')).toHaveLength(2);
 	expect(await database.all('SELECT * FROM link_pairs')).toHaveLength(1);
+});
+
+test('no verdict is given while photos can still arrive', async () => {
+	const download = deferred();
+	const spy = jest
+		.spyOn(DownloadTask.prototype, 'downloadAsync')
+		.mockReturnValueOnce(download.promise);
+	await renderEditor({ A: 'red', B: 'blue' });
+	await press(/^Suggest links/);
+	expect(screen.queryByText('No doorways found')).toBeNull();
+	await screen.findByRole('progressbar', { name: /^Downloading the photos/ });
+
+	await waitFor(() => expect(spy).toHaveBeenCalled());
+	phoneNetwork.setOnline(false);
+	download.reject(new Error('The connection was lost.'));
+	await heading('No doorways found');
+	expect(screen.getAllByText(/not on this phone yet/)).toHaveLength(2);
 });
