@@ -60,8 +60,8 @@ export const SuggestLinks = tourScreen(function SuggestLinks({
 			headerActions={<UndoRedo tour={tour} />}
 			actions={
 				<Button
-					// A press that began on Cancel must not end on Accept.
-					key={links.isFinished ? 'found' : 'searching'}
+					// A press that began on Cancel must not end on Accept or Retry.
+					key={links.isFinished || links.error ? 'ended' : 'searching'}
 					grow
 					tone="action"
 					{...mainAction(t, tour, links, navigation)}

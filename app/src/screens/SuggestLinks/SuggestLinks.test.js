@@ -33,7 +33,31 @@ function deferred() {
 	later.promise = new Promise((resolve, reject) =>
 		Object.assign(later, { resolve, reject }),
 	);
+	// It may be rejected before anything waits for it.
+	later.promise.catch(() => {});
 	return later;
+}
+
+/** The screen during a search of blank rooms, which the test ends with `find` or `fail`. */
+async function startSearch(rooms) {
+	const sightings = deferred();
+	extraJobs.linkFeatures = () => ({});
+	extraJobs.linkPoses = ({ others }) => others.map(() => []);
+	extraJobs.linkSightings = () => sightings.promise;
+	const app = await renderEditor(rooms);
+	await press(/^Suggest links/);
+	await screen.findByRole('progressbar', { name: /^Comparing/ });
+	const doorway = ([a, b]) => ({
+		a,
+		b,
+		pointA: { yaw: 90, pitch: 0 },
+		pointB: { yaw: -90, pitch: 0 },
+		distance: 2,
+		odds: 5,
+		confident: true,
+	});
+	const find = (...pairs) => sightings.resolve(pairs.map(doorway));
+	return { ...app, find, fail: sightings.reject };
 }
 
 test('a search can fail or be cancelled, and its work and answers are kept', async () => {
@@ -105,4 +129,20 @@ test('no verdict is given while photos can still arrive', async () => {
 	download.reject(new Error('The connection was lost.'));
 	await heading('No doorways found');
 	expect(screen.getAllByText(/not on this phone yet/)).toHaveLength(2);
+});
+
+test.each([
+	['Accept the link', ({ find }) => find([0, 1])],
+	['Retry', ({ fail }) => fail(new Error('No room on the disk.'))],
+])('a press that began on Cancel does not end on %s', async (name, end) => {
+	const search = await startSearch({ A: 'red', B: 'blue' });
+	const { tour } = search;
+	const underFinger = screen.getByRole('button', { name: 'Cancel' });
+	end(search);
+	await screen.findByRole('button', { name });
+	fireEvent.press(underFinger);
+	expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+	// This takes its turn after any edit that the press began.
+	await act(() => tour.load());
+	expect(tour.contents.hotspots).toEqual([]);
 });
