@@ -2,7 +2,10 @@ import { imageKeyOf } from '@tours/core/records';
 import { tiltOf } from '@tours/core/sphere';
 import { bearingsAlong, bearingsOf } from '@tours/imaging/links/aiming';
 import { findLinks } from '@tours/imaging/links/findLinks';
-import { chooseSuggestions } from '@tours/imaging/links/suggestions';
+import {
+	chooseSuggestions,
+	groupsApart,
+} from '@tours/imaging/links/suggestions';
 import {
 	computedStruct,
 	makeAutoObservable,
@@ -141,14 +144,17 @@ export class LinkStore {
 			.filter(({ id }) => !this.dismissed.has(id));
 	}
 
-	/** The scenes that neither a hotspot nor a suggestion joins to another. */
+	/** The groups of scenes that neither a hotspot nor a suggestion joins to the rest. */
 	get unplaced() {
-		const { scenes = [], hotspots = [] } = this.#tour.contents ?? {};
-		const joined = new Set([
-			...hotspots.flatMap(link => [link.sceneId, link.targetSceneId]),
-			...this.suggestions.flatMap(({ a, b }) => [a.sceneId, b.sceneId]),
-		]);
-		return scenes.filter(({ id }) => !joined.has(id));
+		const { contents, sceneById } = this.#tour;
+		const { hotspots = [] } = contents ?? {};
+		const pairs = [
+			...hotspots.map(link => [link.sceneId, link.targetSceneId]),
+			...this.suggestions.map(({ a, b }) => [a.sceneId, b.sceneId]),
+		];
+		return groupsApart([...sceneById.keys()], pairs).map(ids =>
+			ids.map(id => sceneById.get(id)),
+		);
 	}
 
 	/** Keeps the result up to date until the returned function is called. */

@@ -4,7 +4,7 @@ import { rotation } from '@tours/core/sphere';
 import { poseBetween } from './placement.js';
 import { findSightings } from './sightings.js';
 import { choosePartners, PARTNERS } from './signature.js';
-import { chooseSuggestions } from './suggestions.js';
+import { chooseSuggestions, groupsApart } from './suggestions.js';
 
 // Four rooms in a bent row, each with its camera turned another way.
 const cameras = [
@@ -102,6 +102,14 @@ test("the user's links are built on, and never offered again", () => {
 	const [only, ...more] = chooseSuggestions(sightings, links);
 	assert.ok(only.a === 2 || only.b === 2);
 	assert.deepEqual(more, []);
+});
+
+test('all but the largest group of linked scenes are left to be joined', () => {
+	const apart = (...pairs) =>
+		groupsApart([...'abcdef'], pairs).map(group => group.join(''));
+	assert.deepEqual(apart(), [...'abcdef']);
+	assert.deepEqual(apart('ba', 'cd', 'fd'), ['ab', 'e']);
+	assert.deepEqual(apart('ab', 'bc', 'de', 'ef'), ['def']);
 });
 
 test('a large tour compares each scene with a few others, its like among them', () => {

@@ -73,7 +73,12 @@ export const Findings = observer(function Findings({
 		...(unplaced.length > 0
 			? [{ type: 'heading', id: 'unplaced', title: t('unplaced') }]
 			: []),
-		...unplaced.map(scene => ({ type: 'unplaced', id: scene.id, scene })),
+		...unplaced.map(([scene, ...others]) => ({
+			type: 'unplaced',
+			id: scene.id,
+			scene,
+			others,
+		})),
 	];
 	const studied = new Set(links.scenes.map(({ id }) => id));
 	const rows = {
@@ -81,11 +86,13 @@ export const Findings = observer(function Findings({
 		suggestion: ({ id, suggestion }) => (
 			<SuggestionRow {...{ tour, suggestion }} onPress={() => review(id)} />
 		),
-		unplaced: ({ id, scene }) => (
+		unplaced: ({ id, scene, others }) => (
 			<View style={styles.unplaced}>
 				<Row
-					title={scene.name}
-					detail={t(studied.has(id) ? 'linkByHand' : 'notDownloaded')}
+					title={t('group', { name: scene.name, count: others.length })}
+					detail={t(studied.has(id) ? 'linkByHand' : 'notDownloaded', {
+						count: others.length + 1,
+					})}
 					leading={<SceneThumbnail scene={scene} style={styles.thumbnail} />}
 					onPress={() => edit(id)}
 				/>

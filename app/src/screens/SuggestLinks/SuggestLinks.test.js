@@ -146,3 +146,15 @@ test.each([
 	await act(() => tour.load());
 	expect(tour.contents.hotspots).toEqual([]);
 });
+
+test('rooms that are joined only to each other are listed', async () => {
+	const { find } = await startSearch({
+		A: 'red',
+		B: 'blue',
+		C: 'green',
+		D: 'grey',
+	});
+	find([0, 1], [2, 3]);
+	await heading('2 doorways found');
+	await screen.findByRole('button', { name: /^C and 1 more room/ });
+});
