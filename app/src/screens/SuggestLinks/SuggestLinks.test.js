@@ -147,7 +147,7 @@ test.each([
 	expect(tour.contents.hotspots).toEqual([]);
 });
 
-test('rooms that are joined only to each other are listed', async () => {
+test('rooms joined only to each other are listed, and lines take a press before pins', async () => {
 	const { find } = await startSearch({
 		A: 'red',
 		B: 'blue',
@@ -157,4 +157,12 @@ test('rooms that are joined only to each other are listed', async () => {
 	find([0, 1], [2, 3]);
 	await heading('2 doorways found');
 	await screen.findByRole('button', { name: /^C and 1 more room/ });
+
+	fireEvent(screen.getByTestId('scene-map'), 'layout', {
+		nativeEvent: { layout: { width: 390, height: 280 } },
+	});
+	const bottomToTop = screen.getAllByRole('button', {
+		name: /^. on the map$|^Suggested link:/,
+	});
+	expect(bottomToTop.at(-1)).toHaveAccessibleName('Suggested link: C and D');
 });
