@@ -127,7 +127,7 @@ export class LinkStore {
 		const { hotspots = [] } = this.#tour.contents ?? {};
 		const end = (sceneId, other, point) => ({
 			sceneId,
-			...(this.moves.get(sceneId + other) ?? point),
+			...(this.moves.get(this.#endId(sceneId, other)) ?? point),
 		});
 		const links = hotspots.map(({ sceneId, targetSceneId, yaw }) => ({
 			from: sceneId,
@@ -164,7 +164,7 @@ export class LinkStore {
 	}
 
 	move(sceneId, targetSceneId, { yaw, pitch }) {
-		this.moves.set(sceneId + targetSceneId, { yaw, pitch });
+		this.moves.set(this.#endId(sceneId, targetSceneId), { yaw, pitch });
 	}
 
 	cancel() {
@@ -195,6 +195,12 @@ export class LinkStore {
 		this.#stopReacting();
 		this.#study?.stop.abort();
 		return this.#study?.done;
+	}
+
+	// A place in one photo means nothing in its retake.
+	#endId(sceneId, targetSceneId) {
+		const key = imageKeyOf('scene', this.#tour.sceneById.get(sceneId));
+		return sceneId + key + targetSceneId;
 	}
 
 	#restart(isWanted) {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { replacePhoto } from '@tours/core/edits/scenes';
 import { imageKeyOf } from '@tours/core/records';
 import { DownloadTask } from 'expo-file-system';
 import { deleteImage } from '@/database/images';
@@ -165,4 +166,22 @@ test('rooms joined only to each other are listed, and lines take a press before 
 		name: /^. on the map$|^Suggested link:/,
 	});
 	expect(bottomToTop.at(-1)).toHaveAccessibleName('Suggested link: C and D');
+});
+
+test('a moved marker is forgotten when its photo is replaced', async () => {
+	const { find, tour, workspace } = await startSearch({
+		A: 'red',
+		B: 'blue',
+		C: 'green',
+	});
+	find([0, 1]);
+	await heading('1 doorway found');
+	const links = workspace.store(LinkStore, tour.id);
+	const [A, B, C] = tour.contents.scenes;
+	act(() => links.move(A.id, B.id, { yaw: 10, pitch: 0 }));
+	expect(links.suggestions[0].a.yaw).toBe(10);
+
+	await act(() => tour.apply(replacePhoto, { ...C, sceneId: A.id }));
+	await waitFor(() => expect(links.isFinished).toBe(true));
+	expect(links.suggestions[0].a.yaw).toBe(90);
 });
