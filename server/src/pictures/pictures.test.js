@@ -3,7 +3,12 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { levelsOf, tileName } from '@tours/viewer/sources/cutLayout';
+import {
+	CARD,
+	levelsOf,
+	POSTER,
+	tileName,
+} from '@tours/viewer/sources/cutLayout';
 import sharp from 'sharp';
 import { openPhoto } from './photo.js';
 import { planPublication } from './plan.js';
@@ -89,6 +94,40 @@ test('a change recuts only the pictures whose pixels it alters', () => {
 		recutAfter((a, b) => b.blurs.push({ yaw: 1, pitch: 2, radius: 3 })),
 		['photo-b tiles', 'photo-b view'],
 	);
+});
+
+test('a hall with many doors has views for the opening and the first three', () => {
+	const { tour } = twoRooms((a, b) => {
+		b.hotspots = [10, 20, 30, 40, 50].map(arrivalYaw => ({
+			targetSceneId: 'a',
+			arrivalYaw,
+		}));
+	});
+	assert.deepEqual(
+		tour.scenes[0].views.map(({ yaw }) => yaw),
+		[0, 10, 20, 30],
+	);
+});
+
+test('the card and each view show their own direction', async () => {
+	const cuts = twoRooms()
+		.cuts.filter(
+			({ image, recipe }) => image === 'photo-a' && recipe.kind !== 'tiles',
+		)
+		.map(cut => ({ ...cut, folder: join(scratch, cut.id) }));
+	await cutPictures({ file: await stripedPhoto(2000, 0), cuts });
+
+	const seen = [];
+	for (const { recipe, folder } of cuts) {
+		const { name } = recipe.kind === 'card' ? CARD : POSTER;
+		const hasStripes = (await contrastOf(sharp(join(folder, name)))) > 80;
+		seen.push([recipe.kind, recipe.yaw, hasStripes]);
+	}
+	assert.deepEqual(seen, [
+		['card', 0, true],
+		['view', 0, true],
+		['view', 90, false],
+	]);
 });
 
 test('visitors learn neither a photo’s hash nor where its blurs are', () => {

@@ -4,7 +4,7 @@ import { VIEW_LAYOUT } from '@tours/viewer/sources/panels';
 // Raise this when cutting changes, so that the next publish recuts everything.
 const CUTTER_VERSION = 1;
 // A hall with more doors than this is entered through tiles from the rest.
-const MOST_VIEWS = 6;
+const MOST_VIEWS = 4;
 
 const idOf = value =>
 	createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 24);

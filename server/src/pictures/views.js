@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { CARD, POSTER } from '@tours/viewer/sources/cutLayout';
 import {
 	COLUMNS,
@@ -32,21 +33,30 @@ function crop(view, panel) {
 		.resize(width, region.height, { fit: 'fill' });
 }
 
-/** The opening angles exactly, which the page relies on to place the poster. */
-function posterOf(view) {
-	const [right, top] = [OPENING.x, OPENING.y].map(half =>
+/** The middle of a view, as wide as the opening and reaching `up` on its plane. */
+function middleOf(view, up, { width, height }) {
+	const [right, top] = [OPENING.x, up].map(half =>
 		Math.round(half * VIEW_DENSITY),
 	);
 	return fromPixels(view)
 		.extract(regionOf({ padded: [-right, top, right, -top] }))
-		.resize(POSTER.width, POSTER.height, { fit: 'fill' });
+		.resize(width, height, { fit: 'fill' });
 }
 
-export async function cutView({ pixels }, recipe, write) {
-	const view = project(pixels, recipe, {
-		...WHOLE_VIEW,
-		...regionOf(WHOLE_VIEW),
-	});
+// The link card and the opening view are the same projection.
+const lastViews = new WeakMap();
+
+function viewOf(photo, { yaw, pitch, roll }) {
+	const pose = { yaw, pitch, roll };
+	if (!isDeepStrictEqual(lastViews.get(photo)?.pose, pose)) {
+		const frame = { ...WHOLE_VIEW, ...regionOf(WHOLE_VIEW) };
+		lastViews.set(photo, { pose, view: project(photo.pixels, pose, frame) });
+	}
+	return lastViews.get(photo).view;
+}
+
+export async function cutView(photo, recipe, write) {
+	const view = viewOf(photo, recipe);
 	// Thrice the work saves up to a tenth of the bytes. Other views are fetched ahead.
 	const effort = recipe.opensTour ? 1 : 0;
 	for (const panels of [COLUMNS, ROWS]) {
@@ -59,16 +69,12 @@ export async function cutView({ pixels }, recipe, write) {
 			await write(panel.name, picture.avif({ ...AVIF, effort, quality }));
 		}
 	}
-	await write(POSTER.name, posterOf(view).webp(INLINE_WEBP));
+	// The opening angles exactly, which the page relies on to place the poster.
+	await write(POSTER.name, middleOf(view, OPENING.y, POSTER).webp(INLINE_WEBP));
 }
 
-export async function cutCard({ pixels }, pose, write) {
+export async function cutCard(photo, recipe, write) {
 	const up = (OPENING.x * CARD.height) / CARD.width;
-	// At twice the size, so that fine detail does not alias.
-	const large = project(pixels, pose, {
-		width: 2 * CARD.width,
-		height: 2 * CARD.height,
-		span: [-OPENING.x, up, OPENING.x, -up],
-	});
-	await write(CARD.name, fromPixels(large).resize(CARD.width).jpeg(CARD_JPEG));
+	const card = middleOf(viewOf(photo, recipe), up, CARD);
+	await write(CARD.name, card.jpeg(CARD_JPEG));
 }
