@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { replacePhoto } from '@tours/core/edits/scenes';
+import { movePin, replacePhoto } from '@tours/core/edits/scenes';
 import { imageKeyOf } from '@tours/core/records';
 import { DownloadTask } from 'expo-file-system';
+import { StyleSheet } from 'react-native';
 import { deleteImage } from '@/database/images';
 import { LinkStore } from '@/store/LinkStore';
 import { TourStore } from '@/store/TourStore';
@@ -148,7 +149,7 @@ test.each([
 	expect(tour.contents.hotspots).toEqual([]);
 });
 
-test('rooms joined only to each other are listed, and lines take a press before pins', async () => {
+test('rooms joined only to each other are listed', async () => {
 	const { find } = await startSearch({
 		A: 'red',
 		B: 'blue',
@@ -158,14 +159,31 @@ test('rooms joined only to each other are listed, and lines take a press before 
 	find([0, 1], [2, 3]);
 	await heading('2 doorways found');
 	await screen.findByRole('button', { name: /^C and 1 more room/ });
+});
 
+test('a short line and both its pins each take a press in their middle', async () => {
+	const { find, tour } = await startSearch({ A: 'red', B: 'blue' });
+	find([0, 1]);
+	await heading('1 doorway found');
+	const [A, B] = tour.contents.scenes;
+	await act(() => tour.apply(movePin, { sceneId: A.id, x: 0.4, y: 0.4 }));
+	await act(() => tour.apply(movePin, { sceneId: B.id, x: 0.53, y: 0.53 }));
 	fireEvent(screen.getByTestId('scene-map'), 'layout', {
 		nativeEvent: { layout: { width: 390, height: 280 } },
 	});
-	const bottomToTop = screen.getAllByRole('button', {
-		name: /^. on the map$|^Suggested link:/,
-	});
-	expect(bottomToTop.at(-1)).toHaveAccessibleName('Suggested link: C and D');
+	const targets = screen
+		.getAllByRole('button', { name: /^. on the map$|^Suggested link:/ })
+		.map(({ props }) => StyleSheet.flatten(props.style))
+		.map(({ left, top, width }) => ({
+			x: left + width / 2,
+			y: top + width / 2,
+			reach: width / 2,
+		}));
+	const topmostAt = point =>
+		targets.findLastIndex(({ x, y, reach }) =>
+			[x - point.x, y - point.y].every(off => Math.abs(off) <= reach),
+		);
+	expect(targets.map(topmostAt)).toEqual([0, 1, 2]);
 });
 
 test('a moved marker is forgotten when its photo is replaced', async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/atoms';
 import { sizes } from '@/theme';
-import { captionBoxes } from './drawing';
+import { captionBoxes, pinReach } from './drawing';
 import { styles } from './styles';
 
 /** The middle of each proposed link, as a button. */
@@ -52,7 +52,10 @@ export function PinButtons({
 }) {
 	const { t } = useTranslation('builder');
 	const captions = captionBoxes({ pins, proposed, stairs, radius, box });
-	const half = sizes.target / 2;
+	const targetAt = (x, y) => {
+		const half = pinReach({ x, y }, proposed, radius);
+		return { left: x - half, top: y - half, width: 2 * half, height: 2 * half };
+	};
 	return pins.flatMap(({ id, x, y, name, number, icons }) => [
 		captions.has(id) && (
 			<View
@@ -72,7 +75,7 @@ export function PinButtons({
 			key={id}
 			aria-label={t('map.pin', { name })}
 			onPress={() => onPress(id)}
-			style={[styles.pin, { left: x - half, top: y - half }]}
+			style={[styles.pin, targetAt(x, y)]}
 		>
 			<Text
 				allowFontScaling={false}

@@ -119,19 +119,18 @@ export const SceneMap = observer(function SceneMap({
 					hotspots={contents.hotspots}
 				/>
 			)}
+			{onProposalPress && radius >= SMALLEST_BUTTON && (
+				<>
+					<ProposalButtons proposed={proposed} onPress={pressProposal} />
+					<StairButtons stairs={stairs} onPress={pressProposal} />
+				</>
+			)}
 			{!still && radius >= SMALLEST_BUTTON && (
 				<PinButtons
 					{...{ box, radius, sceneId, proposed, stairs }}
 					pins={pins.filter(isInBox)}
 					onPress={id => view.hasMoved || onScenePress?.(id)}
 				/>
-			)}
-			{/* On top, or the pins' buttons would cover the whole of a short line. */}
-			{onProposalPress && radius >= SMALLEST_BUTTON && (
-				<>
-					<ProposalButtons proposed={proposed} onPress={pressProposal} />
-					<StairButtons stairs={stairs} onPress={pressProposal} />
-				</>
 			)}
 		</View>
 	);

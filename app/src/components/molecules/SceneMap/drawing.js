@@ -1,4 +1,5 @@
 import { RADIANS } from '@tours/core/sphere';
+import { sizes } from '@/theme';
 
 // Each kind of shape is one SVG path, so a crowded floor costs few views.
 
@@ -35,6 +36,21 @@ export function proposedLines(proposals, pins) {
 		const [from, to] = [pinById.get(a.sceneId), pinById.get(b.sceneId)];
 		return from && to ? { id, from, to } : [];
 	});
+}
+
+// Kept free of pins' buttons on each side of a proposed line's middle.
+const LINE_REACH = 14;
+
+/** Half the side of a pin's button, which gives way to a short line but keeps its dot. */
+export function pinReach({ x, y }, proposed, radius) {
+	const room = proposed.map(
+		({ from, to }) =>
+			Math.max(
+				Math.abs((from.x + to.x) / 2 - x),
+				Math.abs((from.y + to.y) / 2 - y),
+			) - LINE_REACH,
+	);
+	return Math.max(radius, Math.min(sizes.target / 2, ...room));
 }
 
 export function cone({ x, y }, bearing, length) {
