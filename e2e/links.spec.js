@@ -46,7 +46,7 @@ test('a tour links itself, as far as the user agrees', async ({
 	const summary = await heading(page, /doorways? found/).textContent({
 		timeout: 180_000,
 	});
-	await expect(page.getByText(/1 room is left/)).toBeVisible();
+	await expect(page.getByText(/1 link is left/)).toBeVisible();
 	await expect(button(page, /Cellar.*by hand/)).toBeVisible();
 	expect(await backedUp()).toEqual([]);
 

@@ -159,6 +159,7 @@ test('rooms joined only to each other are listed', async () => {
 	find([0, 1], [2, 3]);
 	await heading('2 doorways found');
 	await screen.findByRole('button', { name: /^C and 1 more room/ });
+	await screen.findByText(/1 link is left to add by hand/);
 });
 
 test('a short line and both its pins each take a press in their middle', async () => {
