@@ -164,6 +164,8 @@ export class LinkStore {
 	}
 
 	move(sceneId, targetSceneId, { yaw, pitch }) {
+		// The 360° view's message can arrive after a pull has deleted the scene.
+		if (!this.#tour.sceneById.has(sceneId)) return;
 		this.moves.set(this.#endId(sceneId, targetSceneId), { yaw, pitch });
 	}
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { movePin, replacePhoto } from '@tours/core/edits/scenes';
+import { deleteScene, movePin, replacePhoto } from '@tours/core/edits/scenes';
 import { imageKeyOf } from '@tours/core/records';
 import { DownloadTask } from 'expo-file-system';
 import { StyleSheet } from 'react-native';
@@ -203,4 +203,15 @@ test('a moved marker is forgotten when its photo is replaced', async () => {
 	await act(() => tour.apply(replacePhoto, { ...C, sceneId: A.id }));
 	await waitFor(() => expect(links.isFinished).toBe(true));
 	expect(links.suggestions[0].a.yaw).toBe(90);
+});
+
+test('a marker dropped just after its room was deleted is ignored', async () => {
+	const { find, tour, workspace } = await startSearch({ A: 'red', B: 'blue' });
+	find([0, 1]);
+	await heading('1 doorway found');
+	const links = workspace.store(LinkStore, tour.id);
+	const [A, B] = tour.contents.scenes;
+	await act(() => tour.apply(deleteScene, { sceneId: A.id }));
+	act(() => links.move(A.id, B.id, { yaw: 10, pitch: 0 }));
+	expect(links.suggestions).toEqual([]);
 });
