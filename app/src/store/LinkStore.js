@@ -28,6 +28,8 @@ export class LinkStore {
 	error = null;
 	/** After `cancel`, nothing is studied until `resume`. */
 	isStopped = false;
+	/** After `skipDownloads`, no photo is waited for until `resume`. */
+	skipsDownloads = false;
 	/** The last finished study: `{input, scenes, sightings}`. */
 	result = null;
 	followers = 0;
@@ -83,6 +85,7 @@ export class LinkStore {
 
 	/** Whether a photo is on its way from the backup, which would change the result. */
 	get awaitsPhotos() {
+		if (this.skipsDownloads) return false;
 		const { isOffline, pauses, pullError, restoreError } =
 			this.#workspace.store(SyncStore);
 		if (isOffline || pauses > 0 || pullError || restoreError) return false;
@@ -173,9 +176,14 @@ export class LinkStore {
 		this.isStopped = true;
 	}
 
+	skipDownloads() {
+		this.skipsDownloads = true;
+	}
+
 	resume() {
 		this.error = null;
 		this.isStopped = false;
+		this.skipsDownloads = false;
 	}
 
 	/** The scenes that lie along `aim`, a point of this one, likeliest first. */

@@ -21,6 +21,7 @@ import { extraJobs, webPage } from '../../../testing/webPages';
 const photos = ['living-room', 'dining-room', 'kitchen'].map(name =>
 	readFileSync(require.resolve(`../../../assets/sample/${name}.jpg`)),
 );
+const { downloadAsync } = DownloadTask.prototype;
 const patiently = { timeout: 60_000 };
 const heading = name => screen.findByRole('heading', { name }, patiently);
 const jobsRun = () =>
@@ -131,6 +132,29 @@ test('no verdict is given while photos can still arrive', async () => {
 	download.reject(new Error('The connection was lost.'));
 	await heading('No doorways found');
 	expect(screen.getAllByText(/not on this phone yet/)).toHaveLength(2);
+});
+
+test('a download that does not end can be cancelled, continued or passed over', async () => {
+	const stalled = deferred();
+	jest
+		.spyOn(DownloadTask.prototype, 'downloadAsync')
+		.mockImplementationOnce(downloadAsync)
+		.mockImplementationOnce(downloadAsync)
+		.mockReturnValueOnce(stalled.promise);
+	extraJobs.linkFeatures = () => ({});
+	extraJobs.linkPoses = ({ others }) => others.map(() => []);
+	extraJobs.linkSightings = () => [];
+	try {
+		await renderEditor({ A: 'red', B: 'blue', C: 'green' });
+		await press(/^Suggest links/);
+		await press('Cancel');
+		await press('Continue');
+		await press('Use the 2 already here');
+		await heading('No doorways found');
+		expect(screen.getAllByText(/not on this phone yet/)).toHaveLength(1);
+	} finally {
+		stalled.reject(new Error('The connection was lost.'));
+	}
 });
 
 test.each([
