@@ -48,6 +48,15 @@ function linkedRooms({ scenes, hotspots }, bearings) {
 	for (const hotspot of hotspots) link(hotspot, () => true);
 	if (bearings.length > 0) markGroups(rooms);
 	for (const bearing of bearings) link(bearing, (a, b) => a.group !== b.group);
+	// Among solved directions, a guessed way back would twist the whole floor.
+	const unfinished = new Set(
+		[...rooms.values()]
+			.filter(a => [...a.links.keys()].some(b => a.group !== b.group))
+			.map(({ group }) => group),
+	);
+	for (const bearing of bearings) {
+		link(bearing, (a, b) => unfinished.has(a.group) && a.links.get(b) === null);
+	}
 	return [...rooms.values()];
 }
 

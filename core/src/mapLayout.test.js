@@ -47,6 +47,20 @@ test('solved directions place unlinked rooms, and never overrule hotspots', asyn
 	assertNear(bearing(pins.get(id('A')), pins.get(id('C'))), -45);
 });
 
+test('a one-way hotspot does not twist a map of solved directions', async () => {
+	const { draft, id } = await draftOf(Object.keys(house), [doorways[0]]);
+	const solved = doorways.map(([from, to, yaw]) => ({
+		sceneId: id(from),
+		targetSceneId: id(to),
+		yaw,
+	}));
+	const pins = layOutMap(draft.contents, solved);
+	for (const [from, to] of doorways) {
+		const [a, b] = [pins.get(id(from)), pins.get(id(to))];
+		assertNear(bearing(a, b), bearing(house[from], house[to]));
+	}
+});
+
 test('a dragged pin stays exactly where it was dropped, and moves no other', async () => {
 	const { draft, id } = await draftOf(Object.keys(house), doorways);
 	const place = name => {
