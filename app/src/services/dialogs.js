@@ -29,11 +29,13 @@ export const ask = dialog => open({ ...dialog, kind: 'ask' });
  */
 export const choose = dialog => open({ ...dialog, kind: 'choose' });
 
+export const dismissNotice = () => Toast.hide();
+
 /** Withdraws every question and notice, as when their account has left. */
 export function dismissDialogs() {
 	const dialogs = runInAction(() => dialogQueue.clear());
 	dialogs.forEach(dialog => dialog.resolve(null));
-	Toast.hide();
+	dismissNotice();
 }
 
 export const messageOf = error =>

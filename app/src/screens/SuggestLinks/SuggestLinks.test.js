@@ -96,7 +96,9 @@ test('a search can fail or be cancelled, and its work and answers are kept', asy
 	await press('Accept all 2');
 	await heading('Nothing more to suggest');
 	expect(tour.contents.hotspots).toHaveLength(4);
-	await act(() => tour.undo());
+	await screen.findByText('Undo');
+	fireEvent.press(screen.getAllByLabelText('Undo')[0]);
+	expect(screen.queryByText('Undo')).toBeNull();
 	fireEvent.press(
 		(await screen.findAllByRole('button', { name: /^Look at/ }))[0],
 	);
