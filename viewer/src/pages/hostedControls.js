@@ -4,6 +4,7 @@ import { addSharing } from '../controls/sharing.js';
 import { addVisitControls } from '../controls/visit.js';
 import { PLAN, WHOLE } from '../sources/cutLayout.js';
 import { cutUrl } from '../sources/cutSource.js';
+import { download } from '../sources/download.js';
 import { afterLull } from './painted.js';
 import { readData } from './shell.js';
 
@@ -12,9 +13,8 @@ const RETRY_MS = 2000;
 const { stage, base } = document.querySelector('.stage').tourPage;
 
 async function fetchTour() {
-	const response = await fetch(`${base}/tour.json`, { priority: 'low' });
-	if (!response.ok) throw new Error(`tour.json answered ${response.status}`);
-	return response.json();
+	const file = await download(`${base}/tour.json`, { priority: 'low' });
+	return JSON.parse(await file.text());
 }
 
 async function loadTour() {

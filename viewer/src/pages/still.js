@@ -1,3 +1,4 @@
+import { STALL_MS } from '../sources/download.js';
 import { VIEW_DENSITY } from '../sources/panels.js';
 import { OPENING } from '../stage/camera.js';
 import { afterLull, painted } from './painted.js';
@@ -29,7 +30,7 @@ const turned = (yaw, pitch, distance) =>
  * Shows the opening view as plain images, which a browser paints and turns
  * sooner than WebGL can, until the canvas has something better. Starting WebGL
  * blocks the page, so this resolves at a good time for it: once the view is
- * whole, or the visitor has moved.
+ * whole or overdue, or the visitor has moved.
  */
 export function showStill(stage, poster, panels) {
 	const { element, camera: opening } = stage;
@@ -73,7 +74,11 @@ export function showStill(stage, poster, panels) {
 			else if (isSameRoom && follow(stage.camera)) resolve(turnPoster());
 		});
 	});
-	// The stage retries a panel that has failed.
+	// The stage retries a panel that has failed or stalled.
 	const whole = Promise.allSettled(panels.map(panel => addPanel(plane, panel)));
-	return Promise.race([moved.then(() => painted()), whole.then(afterLull)]);
+	return Promise.race([
+		moved.then(() => painted()),
+		whole.then(afterLull),
+		painted(STALL_MS),
+	]);
 }

@@ -1,5 +1,6 @@
 import { wrapYaw } from '@tours/core/sphere';
 import { levelsOf, tileName, WHOLE } from './cutLayout.js';
+import { download } from './download.js';
 import { levelsUpTo, tilePlace, visibleTiles, wholePatch } from './grid.js';
 import { panelsIn, showsPanel, VIEW_DENSITY } from './panels.js';
 import { tripodCover } from './tripodCover.js';
@@ -15,10 +16,7 @@ export const viewAt = (scene, { yaw, pitch }) =>
 
 const fileAt = url => ({
 	key: url,
-	async load(options) {
-		const response = await fetch(url, options);
-		return createImageBitmap(await response.blob());
-	},
+	load: async options => createImageBitmap(await download(url, options)),
 });
 
 /** The panels of all a scene's views. A panel's `key` is its address. */
