@@ -302,6 +302,7 @@ test('a door works while the opening view and the tour are still on their way', 
 	await expectColour(page, 'yellow');
 	await expect(button(page, 'Go to Entry')).toBeVisible();
 	await expect(page.getByRole('status')).toContainText('rest of the tour');
+	expect((await middleOf(page.getByRole('status'))).y).toBeLessThan(120);
 
 	release();
 	await expect(button(page, 'Rooms')).toBeEnabled();

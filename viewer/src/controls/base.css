@@ -145,8 +145,19 @@ h1 {
 	max-width: calc(100% - 48px);
 	margin: 0;
 	padding: 10px 14px;
+	text-align: center;
+	white-space: pre-line;
 	transform: translateX(-50%);
 	pointer-events: none;
+}
+
+/* The room itself is there to be seen, so this waits under the heading. */
+.aside {
+	top: 72px;
+	left: 12px;
+	padding: 5px 10px;
+	font-size: 13px;
+	transform: none;
 }
 
 .notice:empty {

@@ -8,10 +8,14 @@ const PATIENCE_MS = 400;
 export function addNotice(stage) {
 	const notice = html('p', { class: 'notice', role: 'status' });
 	let timer;
-	const showLater = (text, ms) => {
+	function show(text) {
+		notice.textContent = text;
+		notice.classList.toggle('aside', text === words.partial);
+	}
+	function showLater(text, ms) {
 		clearTimeout(timer);
-		timer = setTimeout(() => (notice.textContent = text), ms);
-	};
+		timer = setTimeout(() => show(text), ms);
+	}
 
 	let hasNews = false;
 	function showStatus() {
@@ -28,7 +32,7 @@ export function addNotice(stage) {
 
 	return text => {
 		hasNews = true;
-		notice.textContent = text;
+		show(text);
 		showLater('', SHOWN_MS);
 	};
 }

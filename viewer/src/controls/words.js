@@ -13,7 +13,7 @@ export const words = {
 	close: 'Close',
 	play: 'Play the tour',
 	motion: 'Look by moving the phone',
-	noMotion: 'Motion control is not available here. Drag to look around.',
+	noMotion: 'Motion control is not available here.\nDrag to look around.',
 	fullScreen: 'Full screen',
 	zoomIn: 'Zoom in',
 	zoomOut: 'Zoom out',
@@ -23,7 +23,7 @@ export const words = {
 	partial: 'Loading the rest of the tour…',
 	status: {
 		waiting: 'Loading…',
-		failed: 'This room has not loaded yet. Trying again…',
+		failed: 'This room has not loaded yet.\nTrying again…',
 		absent: 'This photo is not on this device yet.',
 	},
 };
