@@ -1,7 +1,7 @@
 // The published page, as a visitor uses it.
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { publishPath } from '../server/testing/publishing.js';
+import { publish, publishPath } from '../server/testing/publishing.js';
 import { panorama } from '../server/testing/records.js';
 import { button, newAccount } from './support/flows.js';
 import { colourNameAt, colours } from './support/pictures.js';
@@ -402,6 +402,36 @@ test('failed pictures are retried, and a lost context is rebuilt', async ({
 	await page.locator('[data-status=patchy], [data-status=sharp]').waitFor();
 	await expectColour(page, 'green');
 	await expect(page.locator('canvas')).toHaveCount(1);
+});
+
+test('a visitor who is in the tour gets its update, and learns of its end', async ({
+	page,
+}) => {
+	const { url, tour, scenes } = await publishRooms(api, {
+		Hall: { photo: await panorama(colours.red) },
+		Den: { photo: await panorama(colours.blue) },
+		Attic: { photo: await panorama(colours.yellow) },
+	});
+	async function enter(room) {
+		await button(page, 'Rooms').tap();
+		await button(page, room).tap();
+	}
+	await openSharp(page, url);
+	await expect(button(page, 'Rooms')).toBeEnabled();
+
+	await api.ok(
+		'PUT',
+		`/scenes/${scenes.Den.id}/image`,
+		await panorama(colours.green),
+	);
+	await publish(api, tour);
+	await enter('Den');
+	await expectColour(page, 'green');
+	await whenSharp(page);
+
+	await api.ok('DELETE', publishPath(tour));
+	await enter('Attic');
+	await expect(page.getByRole('heading')).toHaveText('No tour here');
 });
 
 test('without WebGL there are flat pictures and the links', async ({

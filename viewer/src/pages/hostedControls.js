@@ -10,6 +10,7 @@ import { readData } from './shell.js';
 
 /* global CONTROLS_STYLE -- filled in by build.js */
 const RETRY_MS = 2000;
+const SUSPENDED_OR_GONE = [403, 404];
 const { stage, base } = document.querySelector('.stage').tourPage;
 
 async function fetchTour() {
@@ -23,8 +24,10 @@ async function loadTour() {
 		if (tour.revision === stage.tour.revision && !stage.tour.isPartial) return;
 		stage.setTour(tour);
 		if (!stage.scene) stage.go();
-	} catch {
+	} catch ({ cause }) {
 		if (stage.tour.isPartial) setTimeout(loadTour, RETRY_MS);
+		// The server's own page says why. A fresh page is partial, so this cannot loop.
+		else if (SUSPENDED_OR_GONE.includes(cause)) location.reload();
 	}
 }
 

@@ -18,6 +18,7 @@ function keepWaiting() {
 /**
  * Fetches a blob, and fails if it stalls, which a browser would let it do for
  * minutes. Bytes for any download keep all alive, since a slow line queues them.
+ * A refusal's `cause` is its status.
  */
 export async function download(url, { signal, priority }) {
 	const request = new AbortController();
@@ -27,7 +28,7 @@ export async function download(url, { signal, priority }) {
 	keepWaiting();
 	try {
 		const response = await fetch(url, { signal: request.signal, priority });
-		if (!response.ok) throw new Error(`${url} answered ${response.status}`);
+		if (!response.ok) throw new Error(url, { cause: response.status });
 		const reader = response.body.getReader();
 		const parts = [];
 		for (let part; (part = (await reader.read()).value);) {
