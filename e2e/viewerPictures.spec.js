@@ -122,6 +122,18 @@ test('each room is levelled by its own tilt, in its arrival view and its tiles',
 	await expectDotAt(0.5, 0.5);
 });
 
+test('zooming in shows the photo’s own pixels', async ({ page, api }) => {
+	const raw = { width: 4000, height: 2000, channels: 1 };
+	// Lines of one pixel, which are plain grey at any smaller size.
+	const lines = Buffer.alloc(raw.width * raw.height, Buffer.from([0, 255]));
+	const photo = await sharp(lines, { raw }).jpeg().toBuffer();
+	const { linkTo } = await publishRooms(api, { Hall: { photo } });
+	await openSharp(page, linkTo('Hall', { fov: 30 }));
+	expect(
+		await spreadOnScreen(page, { x: 180, y: 410, width: 30, height: 20 }),
+	).toBeGreaterThan(180);
+});
+
 test('a wide-colour photo keeps its colour, under a tripod cover', async ({
 	page,
 	api,

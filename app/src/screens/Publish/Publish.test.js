@@ -2,6 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { screen } from '@testing-library/react-native';
 import { renameTour } from '@tours/core/edits/tour';
 import Share from 'react-native-share';
+import { QrCode } from '@/components/atoms';
 import { TourStore } from '@/store/TourStore';
 import { panorama, seedTour } from '../../../../server/testing/records';
 import { phoneNetwork } from '../../../testing/phoneNetwork';
@@ -47,6 +48,29 @@ test('a publish asked for offline survives a restart; later edits wait for Updat
 	await press('Update');
 	await screen.findByRole('button', { name: 'Copy link' });
 	expect(await pageText()).toContain('Second viewing');
+});
+
+test('the embed code, a room’s link and the QR code follow the chosen link', async () => {
+	const { seeded } = await renderApp({ pro: true, seed });
+	await openPublish(seeded);
+	await press('Publish');
+	const copied = async name => {
+		await press(name);
+		return Clipboard.getString();
+	};
+	const plain = await copied('Copy link');
+	expect(await copied(/Copy embed code/)).toContain(`<iframe src="${plain}"`);
+
+	await press('Branded link', 'radio');
+	const branded = await copied('Copy link');
+	expect(branded).not.toBe(plain);
+	expect(await copied(/Copy embed code/)).toContain(`<iframe src="${branded}"`);
+	expect(await copied(/Seen 0 times/)).toBe(
+		`${branded}?room=${seeded.scenes[0].id}`,
+	);
+	await press('QR code');
+	await screen.findByLabelText('QR code of the link');
+	expect(screen.UNSAFE_getByType(QrCode).props.text).toBe(branded);
 });
 
 test('a failed publish says why, and Retry publishes', async () => {
