@@ -328,6 +328,20 @@ test('with every picture stalled, Back returns to the first room and its doors',
 		.toBe('red');
 });
 
+test('Back after a reload finds a far room while the tour is still on its way', async ({
+	page,
+}) => {
+	await open(page);
+	await button(page, 'Rooms').tap();
+	await button(page, 'Loft').tap();
+	await expectRoom(page, 'Loft');
+	await page.route(`${house.url}/tour.json`, () => {});
+	await page.reload({ waitUntil: 'domcontentloaded' });
+	await expect(button(page, 'Go to Living')).toBeVisible();
+	await page.goBack({ waitUntil: 'commit' });
+	await expectRoom(page, 'Entry');
+});
+
 test('a request that is never answered is made again', async ({ page }) => {
 	const { scenes } = await (await fetch(`${house.url}/tour.json`)).json();
 	const middles = scenes

@@ -21,6 +21,10 @@ export function addHistory(stage) {
 	});
 	addEventListener('popstate', () => {
 		const { sceneId, view } = currentPlace();
+		const { isPartial, scenes } = stage.tour;
+		// After a reload, Back can name a room that only the server knows yet.
+		if (isPartial && sceneId && !scenes.some(({ id }) => id === sceneId))
+			return location.reload();
 		isGoingBack = true;
 		stage.go(sceneId, view);
 		isGoingBack = false;
