@@ -18,6 +18,11 @@ async function describeStatus({ tx, user }, tourId, publicUrl) {
 	const counts = await rowsOfTour(tx, 'viewCounts', row.key)
 		.selectAll()
 		.execute();
+	const countOf = new Map(counts.map(({ sceneId, count }) => [sceneId, count]));
+	const snapshot = await rowsOfTour(tx, 'snapshots', row.key)
+		.select('body')
+		.executeTakeFirst();
+	const liveScenes = snapshot ? JSON.parse(snapshot.body).tour.scenes : [];
 	const linkTo = slug => (slug ? `${publicUrl}/t/${slug}` : null);
 	const isDone = ['published', 'suspended'].includes(publishState);
 	return {
@@ -31,9 +36,7 @@ async function describeStatus({ tx, user }, tourId, publicUrl) {
 		brandedUrl: linkTo(publication?.brandedSlug),
 		visits: counts.find(({ sceneId }) => !sceneId)?.count ?? 0,
 		rooms: Object.fromEntries(
-			counts
-				.filter(({ sceneId }) => sceneId)
-				.map(({ sceneId, count }) => [sceneId, count]),
+			liveScenes.map(({ id }) => [id, countOf.get(id) ?? 0]),
 		),
 	};
 }

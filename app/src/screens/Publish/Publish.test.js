@@ -4,7 +4,8 @@ import { renameTour } from '@tours/core/edits/tour';
 import Share from 'react-native-share';
 import { QrCode } from '@/components/atoms';
 import { TourStore } from '@/store/TourStore';
-import { panorama, seedTour } from '../../../../server/testing/records';
+import { publish } from '../../../../server/testing/publishing';
+import { make, panorama, seedTour } from '../../../../server/testing/records';
 import { phoneNetwork } from '../../../testing/phoneNetwork';
 import {
 	launchApp,
@@ -46,7 +47,7 @@ test('a publish asked for offline survives a restart; later edits wait for Updat
 	await screen.findByText('Changes not published');
 	expect(await pageText()).not.toContain('Second viewing');
 	await press('Update');
-	await screen.findByRole('button', { name: 'Copy link' });
+	await screen.findByText('Published');
 	expect(await pageText()).toContain('Second viewing');
 });
 
@@ -71,6 +72,37 @@ test('the embed code, a room’s link and the QR code follow the chosen link', a
 	await press('QR code');
 	await screen.findByLabelText('QR code of the link');
 	expect(screen.UNSAFE_getByType(QrCode).props.text).toBe(branded);
+});
+
+test('a room added since publishing has no link until the update, which shows its progress', async () => {
+	const { seeded } = await renderApp({
+		pro: true,
+		async seed(api) {
+			const first = await seed(api);
+			await publish(api, first.tour);
+			const cellar = make.scene(first.floor, { name: 'Cellar', order: 1 });
+			await api.put('scene', cellar);
+			await api.ok('PUT', `/scenes/${cellar.id}/image`, await panorama('gray'));
+			return first;
+		},
+	});
+	const roomLinks = () => screen.findAllByRole('button', { name: /Seen 0/ });
+	await openPublish(seeded);
+	expect(await roomLinks()).toHaveLength(1);
+
+	let release;
+	const released = new Promise(resolve => (release = resolve));
+	const spy = jest
+		.spyOn(globalThis, 'fetch')
+		.mockImplementation((...call) =>
+			released.then(() => phoneNetwork.fetch(...call)),
+		);
+	await press('Update');
+	await screen.findByRole('progressbar');
+	release();
+	spy.mockRestore();
+	await screen.findByText('Published');
+	expect(await roomLinks()).toHaveLength(2);
 });
 
 test('a failed publish says why, and Retry publishes', async () => {

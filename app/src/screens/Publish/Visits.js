@@ -8,6 +8,8 @@ import { styles } from './styles';
 
 export function Visits({ scenes, status: { visits, rooms }, url }) {
 	const { t } = useTranslation('publish');
+	// A link to a room added since would open the first room.
+	const published = scenes.filter(({ id }) => id in rooms);
 	return (
 		<View style={styles.group}>
 			<Text variant="heading" role="heading">
@@ -17,7 +19,7 @@ export function Visits({ scenes, status: { visits, rooms }, url }) {
 				{t('roomsHint')}
 			</Text>
 			<View>
-				{scenes.map(({ id, name }) => (
+				{published.map(({ id, name }) => (
 					<Row
 						key={id}
 						title={name}
